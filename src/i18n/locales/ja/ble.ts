@@ -1,0 +1,3 @@
+import type { ble as english } from '../en/ble';
+
+export const ble: typeof english = {};

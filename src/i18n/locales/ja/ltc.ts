@@ -1,0 +1,3 @@
+import type { ltc as english } from '../en/ltc';
+
+export const ltc: typeof english = {};

@@ -1,0 +1,3 @@
+import type { markers as english } from '../en/markers';
+
+export const markers: typeof english = {};

@@ -1,0 +1,3 @@
+import type { photo as english } from '../en/photo';
+
+export const photo: typeof english = {};
