@@ -1,0 +1,24 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+
+import { ltcInputModule } from '../../../modules/ltc-input';
+import type { LtcInput } from './types';
+
+export function createDeviceLtcInput(): LtcInput {
+  return {
+    getPermission: async () => (await getRecordingPermissionsAsync()).status,
+    requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+    startListening(listener) {
+      const stateSubscription = ltcInputModule.addListener('onCaptureState', listener.onCaptureState);
+      const bufferSubscription = ltcInputModule.addListener('onBuffer', ({ peakDbfs, frames }) => {
+        listener.onLevel(peakDbfs);
+        for (const frame of frames) listener.onFrame(frame);
+      });
+      ltcInputModule.startListening();
+      return () => {
+        ltcInputModule.stopListening();
+        stateSubscription.remove();
+        bufferSubscription.remove();
+      };
+    },
+  };
+}
