@@ -1,0 +1,117 @@
+import type { Billing, ProStatus } from '../src/adapters/billing/types';
+import type { Clock } from '../src/adapters/clock/types';
+
+export type StoreConnection = 'online' | 'slow' | 'unreachable';
+export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'refused';
+
+export const SLOW_RESPONSE_MS = 20_000;
+export const SUBSCRIPTION_PERIOD_MS = 365 * 24 * 3_600_000;
+
+const INACTIVE_STATUS: ProStatus = { isActive: false, expiresAt: null };
+
+export interface FakeBilling extends Billing {
+  /** A slow store answers each query after `SLOW_RESPONSE_MS`. */
+  setConnection(connection: StoreConnection): void;
+  /** How the payment sheet ends, and how long the user stays in it. */
+  setPurchaseOutcome(outcome: PurchaseOutcome, sheetDurationMs?: number): void;
+  /** Whether the user cancels the password prompt of `restore`. */
+  setRestoreCancelled(isCancelled: boolean): void;
+  /** Gives the store account a subscription that this device learns of only from `restore`. */
+  addRestorableSubscription(): void;
+  /** Approves a pending purchase or renews the subscription, and reports the transaction. */
+  deliverTransaction(): void;
+  /** Ends the subscription, and reports the transaction. */
+  lapseSubscription(): void;
+  getSubscriptionSettingsOpenCount(): number;
+}
+
+/** A store whose account starts without a subscription, so there is nothing to restore. */
+export function createFakeBilling(clock: Clock): FakeBilling {
+  const listeners = new Set<() => void>();
+  let connection: StoreConnection = 'online';
+  let purchaseOutcome: PurchaseOutcome = 'purchased';
+  let paymentSheetMs = 0;
+  let isRestoreCancelled = false;
+  let hasRestorableSubscription = false;
+  let expiresAt: number | null = null;
+  let settingsOpenCount = 0;
+
+  async function waitFor(durationMs: number): Promise<void> {
+    if (durationMs > 0) await new Promise((resolve) => setTimeout(resolve, durationMs));
+  }
+
+  async function reachStore(): Promise<void> {
+    if (connection === 'unreachable') throw new Error('The fake store is unreachable');
+    if (connection === 'slow') await waitFor(SLOW_RESPONSE_MS);
+  }
+
+  function getStatus(): ProStatus {
+    return expiresAt !== null && clock.getWallClockMs() < expiresAt
+      ? { isActive: true, expiresAt }
+      : INACTIVE_STATUS;
+  }
+
+  function startSubscription(): void {
+    expiresAt = clock.getWallClockMs() + SUBSCRIPTION_PERIOD_MS;
+  }
+
+  function reportTransaction(): void {
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    async getOffer() {
+      await reachStore();
+      return { displayPrice: '$19.99', offerToken: null };
+    },
+    async purchase() {
+      await reachStore();
+      await waitFor(paymentSheetMs);
+      if (purchaseOutcome === 'refused') throw new Error('The fake store refused the purchase');
+      if (purchaseOutcome !== 'purchased') return { outcome: purchaseOutcome };
+      startSubscription();
+      return { outcome: 'purchased', status: getStatus() };
+    },
+    async restore() {
+      await reachStore();
+      if (isRestoreCancelled) return { outcome: 'cancelled' };
+      if (hasRestorableSubscription) startSubscription();
+      hasRestorableSubscription = false;
+      return { outcome: 'answered', status: getStatus() };
+    },
+    async isProActive() {
+      await reachStore();
+      return getStatus();
+    },
+    async openSubscriptionSettings() {
+      await reachStore();
+      settingsOpenCount += 1;
+    },
+    addTransactionListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setConnection(nextConnection) {
+      connection = nextConnection;
+    },
+    setPurchaseOutcome(outcome, sheetDurationMs = 0) {
+      purchaseOutcome = outcome;
+      paymentSheetMs = sheetDurationMs;
+    },
+    setRestoreCancelled(isCancelled) {
+      isRestoreCancelled = isCancelled;
+    },
+    addRestorableSubscription() {
+      hasRestorableSubscription = true;
+    },
+    deliverTransaction() {
+      startSubscription();
+      reportTransaction();
+    },
+    lapseSubscription() {
+      expiresAt = null;
+      reportTransaction();
+    },
+    getSubscriptionSettingsOpenCount: () => settingsOpenCount,
+  };
+}
