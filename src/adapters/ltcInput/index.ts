@@ -9,8 +9,8 @@ export function createDeviceLtcInput(): LtcInput {
     requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
     startListening(listener) {
       const stateSubscription = ltcInputModule.addListener('onCaptureState', listener.onCaptureState);
-      const bufferSubscription = ltcInputModule.addListener('onBuffer', ({ peakDbfs, frames }) => {
-        listener.onLevel(peakDbfs);
+      const bufferSubscription = ltcInputModule.addListener('onBuffer', ({ peak, frames }) => {
+        listener.onLevel(20 * Math.log10(peak));
         for (const frame of frames) listener.onFrame(frame);
       });
       ltcInputModule.startListening();

@@ -13,7 +13,7 @@ export type CaptureState =
 export interface LtcInputListener {
   /** Called once after listening starts, and then on each change. */
   onCaptureState(captureState: CaptureState): void;
-  /** Called 10 to 25 times a second while capturing, with the peak since the previous call. */
+  /** Called 10 to 25 times a second while capturing, with the peak since the previous call. Silence is -Infinity. */
   onLevel(peakDbfs: number): void;
   onFrame(frame: LtcFrame): void;
 }
