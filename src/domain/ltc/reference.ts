@@ -1,0 +1,41 @@
+import type { ClockReference } from '../sync/types';
+import {
+  convertFieldsToFrames,
+  convertFramesToMs,
+  getFrameRateSpec,
+  getShortestDifference,
+  type FrameRate,
+  type TimecodeFields,
+} from '../timecode';
+import type { LtcRate } from './types';
+
+/**
+ * Returns the session clock's reference for an LTC value that starts at `startMonotonicMs`. It keeps hours,
+ * minutes and seconds and scales the frames, which also doubles half-rate LTC.
+ */
+export function createLtcReference(
+  fields: TimecodeFields,
+  startMonotonicMs: number,
+  ltcRate: LtcRate,
+  sessionRate: FrameRate,
+): ClockReference {
+  const scaledFrames =
+    (fields.frames * getFrameRateSpec(sessionRate).nominalRate) / getFrameRateSpec(ltcRate).nominalRate;
+  const wholeFrames = Math.floor(scaledFrames);
+  return {
+    refTimecodeFrames: convertFieldsToFrames({ ...fields, frames: wholeFrames }, sessionRate),
+    // At a mismatched rate, the LTC value starts partway through a session frame.
+    refMonotonicMs: startMonotonicMs - convertFramesToMs(scaledFrames - wholeFrames, sessionRate),
+  };
+}
+
+/** Whether two references describe clocks that are at most one frame apart. */
+export function isWithinOneFrame(
+  first: ClockReference,
+  second: ClockReference,
+  frameRate: FrameRate,
+): boolean {
+  const elapsedFrames = (second.refMonotonicMs - first.refMonotonicMs) / convertFramesToMs(1, frameRate);
+  const expectedFrames = first.refTimecodeFrames + elapsedFrames;
+  return Math.abs(getShortestDifference(expectedFrames, second.refTimecodeFrames, frameRate)) <= 1;
+}
