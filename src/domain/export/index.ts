@@ -1,0 +1,11 @@
+export { bundleFiles, createFormatFiles, type ExportFile } from './exportFiles';
+export {
+  EXPORT_FORMATS,
+  toggleFormat,
+  type ExportFormat,
+  type TextFile,
+  type TimelineFormat,
+} from './formats';
+export { getEffectiveSource, type SessionLog } from './sessionLog';
+export { createTakeFile, type TakeFile, type TakeFileMarker } from './takeFile';
+export { createTimelineFiles } from './timelineFiles';
