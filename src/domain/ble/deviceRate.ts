@@ -1,0 +1,56 @@
+import {
+  convertFieldsToFrames,
+  getFrameRateSpec,
+  isDropFrame,
+  isValidLabel,
+  type FrameRate,
+  type TimecodeFields,
+} from '../timecode';
+import type { DeviceRate } from './types';
+
+const NOMINAL_RATES = [24, 25, 30, 48, 50, 60];
+/** Generators count at half the picture rate from this nominal rate up. */
+const MIN_HALVED_NOMINAL_RATE = 50;
+
+/** Returns null when no timecode counts `nominalRate` labels per second. */
+export function createDeviceRate(nominalRate: number, isFractional: boolean): DeviceRate | null {
+  return NOMINAL_RATES.includes(nominalRate) ? { nominalRate, isFractional } : null;
+}
+
+/**
+ * Converts a label counted at `deviceNominalRate` to fractional frames at `frameRate`. It keeps hours,
+ * minutes and seconds, and scales the frames field. Returns null for an invalid label.
+ */
+export function convertLabelToPosition(
+  fields: TimecodeFields,
+  deviceNominalRate: number,
+  frameRate: FrameRate,
+): number | null {
+  const scaledFrames = (fields.frames * getFrameRateSpec(frameRate).nominalRate) / deviceNominalRate;
+  if (!isValidLabel({ ...fields, frames: Math.floor(scaledFrames) }, frameRate)) return null;
+  return convertFieldsToFrames({ ...fields, frames: scaledFrames }, frameRate);
+}
+
+/** `isDeviceDropFrame` is null for a device that has no drop-frame flag. */
+export function isRateMismatch(
+  rate: DeviceRate,
+  isDeviceDropFrame: boolean | null,
+  frameRate: FrameRate,
+): boolean {
+  const { nominalRate, denominator } = getFrameRateSpec(frameRate);
+  const isHalfRate = nominalRate >= MIN_HALVED_NOMINAL_RATE && rate.nominalRate * 2 === nominalRate;
+  return (
+    (rate.nominalRate !== nominalRate && !isHalfRate) ||
+    rate.isFractional !== (denominator === 1001) ||
+    (isDeviceDropFrame !== null && isDeviceDropFrame !== isDropFrame(frameRate))
+  );
+}
+
+/** Returns a rate in the notation of `FrameRate`: `25`, `23.976`, `29.97DF`, or `29.97` without a flag. */
+export function formatDeviceRate(rate: DeviceRate, isDeviceDropFrame: boolean | null): string {
+  if (!rate.isFractional) return String(rate.nominalRate);
+  const exactRate = Number(((rate.nominalRate * 1000) / 1001).toFixed(3));
+  const canDropFrames = rate.nominalRate % 30 === 0;
+  if (!canDropFrames || isDeviceDropFrame === null) return String(exactRate);
+  return `${exactRate}${isDeviceDropFrame ? 'DF' : 'NDF'}`;
+}
