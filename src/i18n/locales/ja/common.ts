@@ -1,3 +1,29 @@
 import type { common as english } from '../en/common';
 
-export const common: typeof english = {};
+export const common: typeof english = {
+  dateLocale: 'ja-JP',
+  appName: 'Circletake',
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  confirm: '確定',
+  delete: '削除',
+  dismiss: '非表示にする',
+  done: '完了',
+  export: '書き出す',
+  goHome: 'プロジェクト一覧へ',
+  loading: '読み込み中',
+  openSettings: '設定を開く',
+  rename: '名前を変更',
+  retry: '再試行',
+  save: '保存',
+  today: '今日',
+  errorTitle: '問題が発生しました',
+  missingTitle: '見つかりません',
+  camera: 'カメラ{{label}}',
+  bothCameras: 'カメラA・B',
+  openRange: '継続中',
+  markerCount_one: 'マーカー{{count}}件',
+  markerCount_other: 'マーカー{{count}}件',
+  markerStrip: 'マーカーのタイムライン',
+};
