@@ -10,7 +10,9 @@ export function createDeviceExportFiles(): ExportFiles {
   return {
     async writeFile(fileName, content) {
       // One directory per export keeps `fileName` as the recipient sees it, without replacing a file.
-      const file = new File(exportsDirectory, randomUUID(), fileName);
+      const directoryUri = Paths.join(exportsDirectory, randomUUID());
+      // Paths.join leaves characters such as "[" unescaped, and Android's URI parser rejects them.
+      const file = new File(`${directoryUri}/${encodeURIComponent(fileName)}`);
       file.create({ intermediates: true });
       file.write(content);
       return file.uri;
