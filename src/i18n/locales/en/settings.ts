@@ -1,1 +1,36 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  marking: 'Marking',
+  appearance: 'Appearance',
+  frameRate: 'Default frame rate',
+  frameRateHint: 'New sessions start with this rate.',
+  reactionTime: 'Reaction time',
+  reactionTimeHint:
+    'Places new markers and range starts this much earlier, to make up for the time between seeing and tapping.',
+  reactionTimeOff: 'Off',
+  reactionTimeSeconds_one: '{{count}} second',
+  reactionTimeSeconds_other: '{{count}} seconds',
+  haptics: 'Haptics',
+  watch: 'Watch',
+  watchStatus: {
+    unsupported: 'Not supported',
+    notPaired: 'Not paired',
+    appNotInstalled: 'App not installed',
+    unreachable: 'Not reachable',
+    connected: 'Connected',
+  },
+  watchHint: {
+    unsupported: 'The watch app needs an iPhone and an Apple Watch.',
+    notPaired: 'Pair an Apple Watch with this iPhone to mark from your wrist.',
+    appNotInstalled: 'Install Circletake from the Watch app on this iPhone.',
+    unreachable: 'Open Circletake on the watch. Its markers arrive when it reconnects.',
+  },
+  theme: 'Theme',
+  themeMode: { dark: 'Dark', light: 'Light', system: 'System' },
+  language: 'Language',
+  languageName: { system: 'Device language', en: 'English', ja: '日本語' },
+  pro: 'Pro',
+  proActive: 'Active',
+  exportsLeft_one: '{{count}} free export left',
+  exportsLeft_other: '{{count}} free exports left',
+};
