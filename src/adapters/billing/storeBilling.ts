@@ -80,7 +80,9 @@ export function createStoreBilling(iap: IapLibrary, androidPackageName: string |
             type: 'subs',
             request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
           })
-          .then((result) => [result ?? []].flat().forEach(handlePurchase), reject);
+          .then((result) => {
+            if (openRequest !== null) [result ?? []].flat().forEach(handlePurchase);
+          }, reject);
       });
     } finally {
       openRequest = null;

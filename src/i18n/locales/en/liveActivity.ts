@@ -1,1 +1,5 @@
-export const liveActivity = {};
+export const liveActivity = {
+  recording: 'REC',
+  noMarkers: 'No markers yet',
+  channelName: 'Recording status',
+};

@@ -1,1 +1,31 @@
-export const pro = {};
+export const pro = {
+  title: 'Circletake Pro',
+  exportsUsed: 'You have used your {{limit}} free exports.\nYour markers are safe on this device.',
+  exportsLeft_one: 'You have {{count}} free export left.\nPro removes the limit.',
+  exportsLeft_other: 'You have {{count}} free exports left.\nPro removes the limit.',
+  activeMessage: 'Export as often as you like.\nThank you for supporting Circletake.',
+  planName: 'Unlimited exports',
+  planPeriod: 'Annual plan',
+  perYear: '/yr',
+  pricePerYear: '{{price}} per year',
+  loadingPrice: 'Loading the price',
+  active: 'Active',
+  activeUntil: 'Current period ends {{date}}',
+  alwaysFree: 'Always free',
+  freeMarkers: 'Every marker type, on one or two cameras',
+  freeSync: 'Photo, offset, LTC and Bluetooth sync',
+  freeWatch: 'The watch app and the lock screen',
+  subscribe: 'Subscribe',
+  restore: 'Restore purchases',
+  manage: 'Manage subscription',
+  renewalTerms: 'Renews yearly until cancelled.',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  notices: {
+    unreachable: 'Store unreachable, try later',
+    pending: 'Your purchase is waiting for approval or payment. Pro starts as soon as the store confirms it.',
+    nothingToRestore:
+      'Nothing to restore. Check that you are signed in to the store account that bought Pro.',
+    activated: 'Pro is active on this device.',
+  },
+};
