@@ -14,17 +14,26 @@ interface ErrorStateProps {
   onRetry?: () => void;
   /** False on the home screen, and where no navigator is mounted. */
   canGoHome?: boolean;
+  onGoHome?: () => void;
 }
 
-export function ErrorState({ error, onRetry, canGoHome = true }: ErrorStateProps): ReactNode {
+function goHome(): void {
+  router.dismissTo('/');
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+  canGoHome = true,
+  onGoHome = goHome,
+}: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isNotFound = NOT_FOUND_CODES.some((code) => hasErrorCode(error, code));
 
   const actions: ButtonAction[] = [];
   if (onRetry && !isNotFound) actions.push({ label: t('common.retry'), icon: 'refresh', onPress: onRetry });
-  if (canGoHome)
-    actions.push({ label: t('common.goHome'), icon: 'home-outline', onPress: () => router.dismissTo('/') });
+  if (canGoHome) actions.push({ label: t('common.goHome'), icon: 'home-outline', onPress: onGoHome });
 
   return (
     <EmptyState

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ProjectScreen } from '../../../src/screens/ProjectScreen';
+
+export default function ProjectRoute(): ReactNode {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  return <ProjectScreen projectId={projectId} />;
+}
