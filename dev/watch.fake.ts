@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '../src/adapters/clock/types';
 import type { WatchLink, WatchListener, WatchStatus } from '../src/adapters/watch/types';
 import type { MarkerType } from '../src/domain/markers/types';
 import {
@@ -9,6 +8,7 @@ import {
   type WatchEvent,
   type WatchTime,
 } from '../src/domain/watch/protocol';
+import type { FakeClock } from './clock.fake';
 import { IDEAL_CONDITIONS, transmitOnce, transmitUnreliably, type RadioConditions } from './watch/radio';
 import { createRandomUuid, createWatchClock } from './watch/watchClock';
 import { getOpenRanges, type WatchStorage } from './watch/watchDisplay';
@@ -36,7 +36,7 @@ export interface FakeWatch extends WatchLink {
 export const RESEND_INTERVAL_MS = 3000;
 const MAX_BATCH_SIZE = 50;
 
-export function createFakeWatch(clock: Clock): FakeWatch {
+export function createFakeWatch(clock: FakeClock): FakeWatch {
   const watchClock = createWatchClock(clock);
   const listeners = new Set<WatchListener>();
   const store = createStore<FakeWatchState>(() => ({

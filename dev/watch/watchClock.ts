@@ -1,5 +1,5 @@
-import type { Clock } from '../../src/adapters/clock/types';
 import type { WatchTime } from '../../src/domain/watch/protocol';
+import type { FakeClock } from '../clock.fake';
 
 export interface WatchClock {
   readTime(): WatchTime;
@@ -16,13 +16,13 @@ export function createRandomUuid(): string {
 }
 
 /** The watch's counter runs `DRIFT_PPM` fast. Its wall clock follows the phone's, as on a paired watch. */
-export function createWatchClock(phoneClock: Clock): WatchClock {
+export function createWatchClock(phoneClock: FakeClock): WatchClock {
   let bootId = createRandomUuid();
-  let bootPhoneMs = phoneClock.getContinuousMs();
+  let bootTimeMs = phoneClock.getTrueTimeMs();
 
   return {
     readTime() {
-      const elapsedMs = phoneClock.getContinuousMs() - bootPhoneMs;
+      const elapsedMs = phoneClock.getTrueTimeMs() - bootTimeMs;
       return {
         bootId,
         continuousMs: UPTIME_AFTER_BOOT_MS + elapsedMs * (1 + DRIFT_PPM / 1e6),
@@ -31,7 +31,7 @@ export function createWatchClock(phoneClock: Clock): WatchClock {
     },
     rebootClock() {
       bootId = createRandomUuid();
-      bootPhoneMs = phoneClock.getContinuousMs();
+      bootTimeMs = phoneClock.getTrueTimeMs();
     },
   };
 }

@@ -1,5 +1,6 @@
+import { convertMsToFrames, formatTimecode } from '../../src/domain/timecode';
 import type { WatchEvent, WatchTime } from '../../src/domain/watch/protocol';
-import type { DisplayOffset, WatchState } from '../../src/domain/watch/state';
+import type { DisplayOffset, WatchSession, WatchState } from '../../src/domain/watch/state';
 
 /** What the watch stores on disk. These functions mirror targets/watch/WatchModel.swift. */
 export interface WatchStorage {
@@ -35,4 +36,9 @@ export function getOpenRanges({ state, outbox }: WatchStorage, now: WatchTime): 
     rangeIds: ranges.map((range) => range.rangeId),
     elapsedMs: getPhoneMs(state.offset, now) - oldestRange.startMonotonicMs,
   };
+}
+
+export function formatWatchTimecode(session: WatchSession, phoneMs: number): string {
+  const elapsedFrames = convertMsToFrames(phoneMs - session.refMonotonicMs, session.frameRate);
+  return formatTimecode(session.refFrames + elapsedFrames, session.frameRate);
 }

@@ -37,6 +37,14 @@ export type WatchMessage = { type: 'events'; events: WatchEvent[] } | { type: 't
 export type PhoneMessage =
   { type: 'ping' } | { type: 'state'; state: WatchState; acknowledgedEventIds: string[] };
 
+/** Why an event was acknowledged without a marker. */
+export type DiscardReason = 'noSession' | 'sessionDeleted' | 'malformed';
+
+export interface DiscardCount {
+  reason: DiscardReason;
+  count: number;
+}
+
 export interface EventBatch {
   events: WatchEvent[];
   /** Events that have a valid `eventId` and are otherwise invalid. */

@@ -1,5 +1,10 @@
-import type { CameraTarget } from '../sessions/types';
-import type { FrameRateSpec } from '../timecode';
+import { involvesAnyCamera } from '../markers';
+import { getTargetCameras, isRecording } from '../sessions';
+import type { CameraTarget, LiveSession } from '../sessions/types';
+import { getFrameRateSpec, type FrameRate, type FrameRateSpec } from '../timecode';
+
+/** Under one frame at 60 fps. */
+const DISPLAY_TOLERANCE_MS = 10;
 
 /** What the watch adds to one of its clocks to get the phone's monotonic time, for display only. */
 export interface DisplayOffset {
@@ -15,6 +20,8 @@ export interface WatchSession {
   isRecording: boolean;
   /** Null in a single-camera session. */
   cameraTarget: CameraTarget | null;
+  frameRate: FrameRate;
+  /** Spares the watch a copy of the rate table. */
   rate: FrameRateSpec;
   /** The frame `refFrames` of the first target camera starts at `refMonotonicMs`. */
   refFrames: number;
@@ -33,4 +40,31 @@ export interface WatchContent {
 export interface WatchState extends WatchContent {
   launchId: string;
   revision: number;
+}
+
+export function createWatchSession(session: LiveSession): WatchSession {
+  const cameras = getTargetCameras(session, session.cameraTarget);
+  const source = cameras[0]?.source;
+  if (!source) throw new Error(`Session "${session.id}" has no camera ${session.cameraTarget}`);
+  const cameraIds = cameras.map((camera) => camera.id);
+  return {
+    name: session.name,
+    isRecording: isRecording(session),
+    cameraTarget: session.cameraMode === 'dual' ? session.cameraTarget : null,
+    frameRate: session.frameRate,
+    rate: getFrameRateSpec(session.frameRate),
+    refFrames: source.refTimecodeFrames + source.offsetFrames,
+    refMonotonicMs: source.refMonotonicMs,
+    openRanges: session.openRanges
+      .filter((range) => involvesAnyCamera(range, cameraIds))
+      .map((range) => ({ rangeId: range.id, startMonotonicMs: range.monotonicMs })),
+  };
+}
+
+/** Whether the watch's display would differ visibly with `measured` in place of `published`. */
+export function hasOffsetMoved(published: DisplayOffset, measured: DisplayOffset): boolean {
+  return (
+    published.bootId !== measured.bootId ||
+    Math.abs(published.continuousOffsetMs - measured.continuousOffsetMs) > DISPLAY_TOLERANCE_MS
+  );
 }

@@ -9,14 +9,11 @@ CREATE TABLE watch_events (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX watch_events_pending_notices ON watch_events (discard_reason) WHERE is_notice_pending = 1;
 
--- A row with only end_ms is a range whose end arrived before its start.
-CREATE TABLE watch_ranges (
-  id TEXT PRIMARY KEY,
-  marker_id TEXT REFERENCES markers (id) ON DELETE CASCADE,
-  end_ms REAL,
-  CHECK (marker_id IS NOT NULL OR end_ms IS NOT NULL)
+-- Ends that arrived before their start. A range id is the id of the range's marker.
+CREATE TABLE watch_range_ends (
+  range_id TEXT PRIMARY KEY,
+  end_ms REAL NOT NULL
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX watch_ranges_by_marker ON watch_ranges (marker_id);
 
 CREATE TABLE watch_offset_samples (
   watch_boot_id TEXT NOT NULL,
@@ -26,4 +23,5 @@ CREATE TABLE watch_offset_samples (
   uncertainty_ms REAL NOT NULL CHECK (uncertainty_ms >= 0),
   PRIMARY KEY (watch_boot_id, watch_continuous_ms)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX watch_offset_samples_by_wall_clock ON watch_offset_samples (watch_wall_clock_ms);
 `;
