@@ -1,4 +1,4 @@
-import type { CameraLabel } from '../sessions/types';
+import type { CameraLabel, CameraTarget } from '../sessions/types';
 
 export const MARKER_TYPES = ['OK', 'NG', 'KEEP', 'RANGE'] as const;
 
@@ -35,4 +35,17 @@ export interface Marker {
   deletedAt: number | null;
   /** One per target camera, ordered by label. Lists show the first. */
   positions: [MarkerPosition, ...MarkerPosition[]];
+}
+
+/** Everything about a tap that must not change if it is written later. */
+export interface Tap {
+  /** Becomes the id of the marker. */
+  id: string;
+  sessionId: string;
+  type: MarkerType;
+  monotonicMs: number;
+  cameraTarget: CameraTarget;
+  /** The marker's frames are read this long before `monotonicMs`. */
+  reactionTimeMs: number;
+  origin: MarkerOrigin;
 }

@@ -30,3 +30,11 @@ export interface SyncSource extends ClockReference {
   status: SyncStatus;
   bleDeviceId: string | null;
 }
+
+/** A source, with the corrections that have been applied to its markers. */
+export interface StoredSource extends SyncSource {
+  /** The later source that the markers are now aligned with, or null. */
+  correctedSourceId: string | null;
+  /** The total added to the markers. */
+  correctionFrames: number;
+}

@@ -1,0 +1,9 @@
+export {
+  getClockDifference,
+  getReferenceDifference,
+  getTimeOfDayReference,
+  getUnwrappedFrames,
+  type CameraClock,
+} from './cameraClock';
+export * from './sourceTransitions';
+export type * from './types';
