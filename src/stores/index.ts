@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Entitlement } from '../domain/entitlement';
+import type { LiveSession } from '../domain/sessions/types';
+import type { Settings } from '../domain/settings';
+
+export interface LiveSessions {
+  /** The session that is recording, else the one opened last. LTC, Bluetooth and the watch serve it. */
+  activeSession: LiveSession | null;
+  /** The session opened last. */
+  openedSession: LiveSession | null;
+}
+
+export interface SessionState extends LiveSessions {
+  /** Increases with every commit, so that screens know when to read again. */
+  revision: number;
+}
+
+/** Copies of committed data. Services write them after a commit, and hooks read them. */
+export interface Stores {
+  session: StoreApi<SessionState>;
+  settings: StoreApi<Settings>;
+  entitlement: StoreApi<Entitlement>;
+}
+
+export function createStores(
+  liveSessions: LiveSessions,
+  settings: Settings,
+  entitlement: Entitlement,
+): Stores {
+  return {
+    session: createStore(() => ({ ...liveSessions, revision: 0 })),
+    settings: createStore(() => settings),
+    entitlement: createStore(() => entitlement),
+  };
+}
