@@ -1,8 +1,113 @@
-import type { BackgroundService } from '../core/serviceContext';
-import type { CoreServices } from '../coreServices';
+import type { Offer, ProStatus } from '../../adapters/billing/types';
+import { hasProAccess, type Entitlement } from '../../domain/entitlement';
+import { getEntitlement, saveEntitlement } from '../../storage/entitlementRepository';
+import type { BackgroundService, ServiceContext } from '../core/serviceContext';
 
-export type ProService = BackgroundService;
+export const STORE_TIMEOUT_MS = 15_000;
 
-export function createProService(_core: CoreServices): ProService {
-  return { start() {}, stop() {} };
+export type StoreOutcome = 'activated' | 'pending' | 'cancelled' | 'nothingToRestore' | 'unreachable';
+
+/** A store failure is a result and changes nothing. The methods reject only when storage fails. */
+export interface ProService extends BackgroundService {
+  /** Returns null when the store is unreachable. */
+  loadOffer(): Promise<Offer | null>;
+  purchasePro(): Promise<StoreOutcome>;
+  restorePro(): Promise<StoreOutcome>;
+  /** Returns whether the store's page opened. */
+  openSubscriptionSettings(): Promise<boolean>;
+}
+
+/** Returns the result of `query`, or null when it fails or exceeds `STORE_TIMEOUT_MS`. */
+function awaitStoreQuery<Result>(query: Promise<Result>): Promise<Result | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), STORE_TIMEOUT_MS);
+    query.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
+  });
+}
+
+function applyStatus(entitlement: Entitlement, status: ProStatus): Entitlement {
+  return { ...entitlement, proActive: status.isActive, proExpiresAt: status.expiresAt };
+}
+
+export function createProService({ adapters, stores, commit }: ServiceContext): ProService {
+  const { billing } = adapters;
+  let removeListeners: (() => void)[] = [];
+  /** Increases with each check and each stored status, so that a slow check cannot undo a later answer. */
+  let statusVersion = 0;
+
+  function grantsAccess(status: ProStatus): boolean {
+    return hasProAccess(applyStatus(stores.entitlement.getState(), status), adapters.clock.getWallClockMs());
+  }
+
+  async function saveStatus(status: ProStatus): Promise<void> {
+    statusVersion += 1;
+    const entitlement = await commit(async (sql) => {
+      const updatedEntitlement = applyStatus(await getEntitlement(sql), status);
+      await saveEntitlement(sql, updatedEntitlement);
+      return updatedEntitlement;
+    });
+    stores.entitlement.setState(entitlement);
+  }
+
+  async function checkStatus(): Promise<void> {
+    statusVersion += 1;
+    const checkVersion = statusVersion;
+    const status = await billing.isProActive();
+    const { proActive, proExpiresAt } = stores.entitlement.getState();
+    const hasChanged = status.isActive !== proActive || status.expiresAt !== proExpiresAt;
+    if (hasChanged && checkVersion === statusVersion) await saveStatus(status);
+  }
+
+  function startStatusCheck(): void {
+    // Offline is normal on a set. The stored entitlement stays in force until the next check.
+    checkStatus().catch(() => undefined);
+  }
+
+  return {
+    loadOffer: () => awaitStoreQuery(billing.getOffer()),
+
+    async purchasePro() {
+      // The payment sheet has no timeout, so a query first proves that the store answers.
+      const offer = await awaitStoreQuery(billing.getOffer());
+      if (offer === null) return 'unreachable';
+      const result = await billing.purchase(offer).catch(() => null);
+      if (result === null) return 'unreachable';
+      if (result.outcome !== 'purchased') return result.outcome;
+      // The App Store can answer with an earlier transaction that has expired.
+      if (!grantsAccess(result.status)) return 'unreachable';
+      await saveStatus(result.status);
+      return 'activated';
+    },
+
+    async restorePro() {
+      // As for a purchase: the password prompt has no timeout.
+      if ((await awaitStoreQuery(billing.isProActive())) === null) return 'unreachable';
+      const result = await billing.restore().catch(() => null);
+      if (result === null) return 'unreachable';
+      if (result.outcome === 'cancelled') return 'cancelled';
+      await saveStatus(result.status);
+      return grantsAccess(result.status) ? 'activated' : 'nothingToRestore';
+    },
+
+    openSubscriptionSettings: () =>
+      billing.openSubscriptionSettings().then(
+        () => true,
+        () => false,
+      ),
+
+    start() {
+      removeListeners = [
+        billing.addTransactionListener(startStatusCheck),
+        adapters.lifecycle.addForegroundListener((isForeground) => {
+          if (isForeground) startStatusCheck();
+        }),
+      ];
+      startStatusCheck();
+    },
+
+    stop() {
+      statusVersion += 1;
+      for (const removeListener of removeListeners) removeListener();
+    },
+  };
 }

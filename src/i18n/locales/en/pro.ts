@@ -15,6 +15,7 @@ export const pro = {
   freeMarkers: 'Every marker type, on one or two cameras',
   freeSync: 'Photo, offset, LTC and Bluetooth sync',
   freeWatch: 'The watch app and the lock screen',
+  freeLockScreen: 'The running timecode on the lock screen',
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
   manage: 'Manage subscription',

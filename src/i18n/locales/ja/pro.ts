@@ -17,6 +17,7 @@ export const pro: typeof english = {
   freeMarkers: 'すべてのマーカーと2台のカメラ',
   freeSync: '写真・オフセット・LTC・Bluetoothでの同期',
   freeWatch: 'ウォッチアプリとロック画面の表示',
+  freeLockScreen: 'ロック画面のタイムコード表示',
   subscribe: 'Proに登録',
   restore: '購入を復元',
   manage: 'サブスクリプションを管理',
