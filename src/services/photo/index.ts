@@ -1,0 +1,1 @@
+export { createPhotoService, type PhotoService } from './photoService';
