@@ -1,6 +1,6 @@
 export { applyFrame, LOCK_TIMEOUT_MS, UNLOCKED_STATE, type LtcLock } from './lock';
 export { getExpectedLtcRate } from './rates';
-export { createLtcReference, isWithinOneFrame } from './reference';
+export { createLtcReference } from './reference';
 export {
   applyLevel,
   CLIPPING_DBFS,

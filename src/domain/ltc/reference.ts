@@ -3,7 +3,6 @@ import {
   convertFieldsToFrames,
   convertFramesToMs,
   getFrameRateSpec,
-  getShortestDifference,
   type FrameRate,
   type TimecodeFields,
 } from '../timecode';
@@ -27,15 +26,4 @@ export function createLtcReference(
     // At a mismatched rate, the LTC value starts partway through a session frame.
     refMonotonicMs: startMonotonicMs - convertFramesToMs(scaledFrames - wholeFrames, sessionRate),
   };
-}
-
-/** Whether two references describe clocks that are at most one frame apart. */
-export function isWithinOneFrame(
-  first: ClockReference,
-  second: ClockReference,
-  frameRate: FrameRate,
-): boolean {
-  const elapsedFrames = (second.refMonotonicMs - first.refMonotonicMs) / convertFramesToMs(1, frameRate);
-  const expectedFrames = first.refTimecodeFrames + elapsedFrames;
-  return Math.abs(getShortestDifference(expectedFrames, second.refTimecodeFrames, frameRate)) <= 1;
 }

@@ -1,0 +1,2 @@
+export { createLtcService, type LtcService } from './ltcService';
+export type { ReceiverStatus } from './receiver';
