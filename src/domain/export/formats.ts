@@ -17,6 +17,10 @@ export const FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: str
   csv: { extension: '.csv', mimeType: 'text/csv' },
 };
 
+export function isTimelineFormat(format: ExportFormat): format is TimelineFormat {
+  return format !== 'takeFile' && format !== 'csv';
+}
+
 /** Adds or removes `format`, and returns the result in the order of `EXPORT_FORMATS`. */
 export function toggleFormat(formats: ExportFormat[], format: ExportFormat): ExportFormat[] {
   return EXPORT_FORMATS.filter((candidate) =>

@@ -1,11 +1,13 @@
 export { bundleFiles, createFormatFiles, type ExportFile } from './exportFiles';
 export {
   EXPORT_FORMATS,
+  FILE_TYPES,
+  isTimelineFormat,
   toggleFormat,
   type ExportFormat,
   type TextFile,
   type TimelineFormat,
 } from './formats';
-export { getEffectiveSource, type SessionLog } from './sessionLog';
+export type { SessionLog } from './sessionLog';
 export { createTakeFile, type TakeFile, type TakeFileMarker } from './takeFile';
 export { createTimelineFiles } from './timelineFiles';

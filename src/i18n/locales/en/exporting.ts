@@ -1,1 +1,70 @@
-export const exporting = {};
+export const exporting = {
+  title: 'Export',
+  emptyTitle: 'Nothing to export yet',
+  emptyMessage: 'Mark at least one take in this session, then export it for your editor.',
+  openSession: 'Open session',
+  reviewMarkers: 'Review markers',
+  calibrateCamera: 'Calibrate camera {{label}}',
+  uncalibrated_one:
+    '{{count}} marker on camera {{label}} was made without a calibration. It has this device’s time of day and may not match the footage.',
+  uncalibrated_other:
+    '{{count}} markers on camera {{label}} were made without a calibration. They have this device’s time of day and may not match the footage.',
+  openRanges_one: 'A range is still open. In the files it ends at the moment you export.',
+  openRanges_other: '{{count}} ranges are still open. In the files they end at the moment you export.',
+  deletedMarkers_one: '{{count}} deleted marker is left out, and cannot be restored after this export.',
+  deletedMarkers_other: '{{count}} deleted markers are left out, and cannot be restored after this export.',
+  formatsTitle: 'Formats',
+  formatsCountAsOne: 'Together they count as one export',
+  formatsZipped: 'Several files go as one zip',
+  noFormat: 'Choose at least one format.',
+  importSteps: 'How to use: {{format}}',
+  timelineNotice:
+    'The markers go on a timeline, one file per camera. Place each clip at its source timecode, at {{frameRate}}.',
+  formats: {
+    takeFile: {
+      name: 'Take file',
+      step1: 'Send the file to your editor.',
+      step2: 'Open it in a program that reads take files, together with the day’s footage.',
+      step3: 'Each marker belongs to the clip whose timecode contains it.',
+    },
+    resolve: {
+      name: 'DaVinci Resolve',
+      step1: 'Make a timeline that starts before the first clip’s timecode, and add the clips.',
+      step2: 'Right-click the timeline in the Media Pool.',
+      step3: 'Choose Timelines > Import > Timeline Markers from EDL.',
+    },
+    fcpxml: {
+      name: 'Final Cut Pro',
+      step1: 'Choose File > Import > XML.',
+      step2: 'Open the new project. A range appears as a start marker and an end marker.',
+      step3: 'Connect the clips to the gap that holds the markers.',
+    },
+    avid: {
+      name: 'Avid Media Composer',
+      step1: 'Load a sequence that starts before the first clip’s timecode, and add the clips.',
+      step2: 'Open Tools > Markers.',
+      step3: 'Choose Import Markers from the window’s menu.',
+    },
+    premiere: {
+      name: 'Premiere Pro',
+      step1: 'Choose File > Import.',
+      step2: 'Open the new sequence, which holds the markers.',
+      step3: 'Add the clips to it.',
+    },
+    csv: {
+      name: 'Spreadsheet',
+      step1: 'Open the file in Excel, Numbers or Google Sheets.',
+      step2: 'Each row is one marker on one camera, in the order you marked them.',
+      step3: 'Filter by type to list the takes to keep.',
+    },
+  },
+  remaining: '{{remaining}} of {{limit}} free exports left',
+  preparing: 'Preparing files',
+  outcomes: {
+    completed: 'Export shared.',
+    notRecorded: 'Export shared. The device could not save that it happened, so it was not counted.',
+    cancelled: 'Sharing was cancelled. Nothing was counted.',
+    writeFailed: 'The file could not be saved. Free some storage and try again. Nothing was counted.',
+    shareFailed: 'Sharing failed. Try again, or choose another app. Nothing was counted.',
+  },
+};

@@ -1,0 +1,2 @@
+export { createExportService, type ExportOutcome, type ExportService } from './exportService';
+export type { ExportSummary } from './exportSummary';
