@@ -7,6 +7,7 @@ export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'refused';
 export const SLOW_RESPONSE_MS = 20_000;
 export const SUBSCRIPTION_PERIOD_MS = 365 * 24 * 3_600_000;
 
+const EXPIRY_STORAGE_KEY = 'fakeSubscriptionExpiresAt';
 const INACTIVE_STATUS: ProStatus = { isActive: false, expiresAt: null };
 
 export interface FakeBilling extends Billing {
@@ -28,12 +29,14 @@ export interface FakeBilling extends Billing {
 /** A store whose account starts without a subscription, so there is nothing to restore. */
 export function createFakeBilling(clock: Clock): FakeBilling {
   const listeners = new Set<() => void>();
+  // A store account outlives the app, so a reload of the browser preview must not end the subscription.
+  const storage = typeof document === 'undefined' ? null : localStorage;
   let connection: StoreConnection = 'online';
   let purchaseOutcome: PurchaseOutcome = 'purchased';
   let paymentSheetMs = 0;
   let isRestoreCancelled = false;
   let hasRestorableSubscription = false;
-  let expiresAt: number | null = null;
+  let expiresAt = Number(storage?.getItem(EXPIRY_STORAGE_KEY) ?? 0);
   let settingsOpenCount = 0;
 
   async function waitFor(durationMs: number): Promise<void> {
@@ -46,13 +49,16 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   }
 
   function getStatus(): ProStatus {
-    return expiresAt !== null && clock.getWallClockMs() < expiresAt
-      ? { isActive: true, expiresAt }
-      : INACTIVE_STATUS;
+    return clock.getWallClockMs() < expiresAt ? { isActive: true, expiresAt } : INACTIVE_STATUS;
+  }
+
+  function setExpiry(wallClockMs: number): void {
+    expiresAt = wallClockMs;
+    storage?.setItem(EXPIRY_STORAGE_KEY, String(wallClockMs));
   }
 
   function startSubscription(): void {
-    expiresAt = clock.getWallClockMs() + SUBSCRIPTION_PERIOD_MS;
+    setExpiry(clock.getWallClockMs() + SUBSCRIPTION_PERIOD_MS);
   }
 
   function reportTransaction(): void {
@@ -109,7 +115,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       reportTransaction();
     },
     lapseSubscription() {
-      expiresAt = null;
+      setExpiry(0);
       reportTransaction();
     },
     getSubscriptionSettingsOpenCount: () => settingsOpenCount,

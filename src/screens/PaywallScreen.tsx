@@ -1,5 +1,6 @@
 import { useIsFocused, useLocalSearchParams, type Href } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FreeFeatureList } from '../components/pro/FreeFeatureList';
 import { PaywallActions } from '../components/pro/PaywallActions';
@@ -18,7 +19,8 @@ export function PaywallScreen(): ReactNode {
   const { isPro, proExpiresAt, remainingExportCount } = useEntitlement();
   const paywall = usePaywall(isPro);
   const isFocused = useIsFocused();
-  const { fontScale } = useLayout();
+  const { t } = useTranslation();
+  const { fontScale, isLandscape } = useLayout();
   const fallbackHref: Href = sessionId
     ? { pathname: '/sessions/[sessionId]/export', params: { sessionId } }
     : '/settings';
@@ -34,7 +36,13 @@ export function PaywallScreen(): ReactNode {
   const actions = <PaywallActions isPro={isPro} paywall={paywall} />;
   return (
     <Screen
-      header={<ScreenHeader navigation="close" fallbackHref={fallbackHref} />}
+      header={
+        <ScreenHeader
+          title={isLandscape ? t('pro.title') : undefined}
+          navigation="close"
+          fallbackHref={fallbackHref}
+        />
+      }
       footer={areActionsPinned && actions}
     >
       <PaywallHero isPro={isPro} remainingExportCount={remainingExportCount} />

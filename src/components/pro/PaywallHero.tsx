@@ -12,6 +12,7 @@ interface PaywallHeroProps {
   remainingExportCount: number;
 }
 
+/** In landscape the header carries the title, which keeps the price in view. */
 export function PaywallHero({ isPro, remainingExportCount }: PaywallHeroProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isLandscape } = useLayout();
@@ -25,10 +26,14 @@ export function PaywallHero({ isPro, remainingExportCount }: PaywallHeroProps): 
 
   return (
     <View style={[styles.hero, !isShort && styles.tallHero]}>
-      {!isLandscape && <Logo size={isCompact ? 48 : 72} />}
-      <Text role="heading" variant={isShort ? 'title' : 'display'} align="center">
-        {t('pro.title')}
-      </Text>
+      {!isLandscape && (
+        <>
+          <Logo size={isCompact ? 48 : 72} />
+          <Text role="heading" variant={isCompact ? 'title' : 'display'} align="center">
+            {t('pro.title')}
+          </Text>
+        </>
+      )}
       <Text variant="callout" tone="secondary" align="center">
         {getMessage()}
       </Text>
