@@ -26,7 +26,7 @@ export interface FakeCamera extends PhotoCamera {
   getStoredPhotoCount(): number;
 }
 
-export const SLATE_COLORS = { room: '#1b1e26', body: '#000000', digits: '#ff5a4d', paper: '#e9e6dd' };
+export const SLATE_COLORS = { room: '#2b303b', body: '#000000', digits: '#ff5a4d', paper: '#e9e6dd' };
 
 const ENCODING_MS = 150;
 
@@ -37,12 +37,12 @@ function waitFor(durationMs: number): Promise<void> {
 function createPhotoUri(visibleText: string, photoIndex: number): string {
   const subject =
     visibleText === ''
-      ? `<rect width="480" height="300" fill="${SLATE_COLORS.paper}"/>`
-      : `<rect width="480" height="300" fill="${SLATE_COLORS.room}"/>
-         <rect x="70" y="110" width="340" height="80" rx="10" fill="${SLATE_COLORS.body}"/>
-         <text x="240" y="165" text-anchor="middle" font-family="monospace" font-weight="bold" font-size="44"
+      ? `<rect width="480" height="854" fill="${SLATE_COLORS.paper}"/>`
+      : `<rect width="480" height="854" fill="${SLATE_COLORS.room}"/>
+         <rect x="70" y="387" width="340" height="80" rx="10" fill="${SLATE_COLORS.body}"/>
+         <text x="240" y="442" text-anchor="middle" font-family="monospace" font-weight="bold" font-size="44"
            fill="${SLATE_COLORS.digits}">${visibleText}</text>`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" id="photo-${photoIndex}" width="480" height="300" viewBox="0 0 480 300">${subject}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" id="photo-${photoIndex}" width="480" height="854" viewBox="0 0 480 854">${subject}</svg>`;
   return `data:image/svg+xml;base64,${btoa(svg)}`;
 }
 

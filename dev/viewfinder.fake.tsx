@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   digits: {
     color: SLATE_COLORS.digits,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    fontSize: 26,
+    fontSize: 28,
     fontWeight: 'bold',
   },
 });

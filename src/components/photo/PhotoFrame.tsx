@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: 120,
     minHeight: 88,
-    maxHeight: 440,
+    maxHeight: 520,
     overflow: 'hidden',
     borderRadius: RADII.lg,
     // Black in both themes, like the bars around any camera image.

@@ -6,19 +6,17 @@ import type { ViewfinderHandle } from '../../adapters/camera/types';
 import { useCalibrateTarget } from '../../hooks/useCalibrateTarget';
 import { useLayout } from '../../hooks/useLayout';
 import { useAdapters, useServices } from '../../hooks/useServices';
-import { useTheme } from '../../hooks/useTheme';
-import { RADII, SPACING } from '../../theme';
+import { RADII } from '../../theme';
 import { CalibrateTab } from '../calibrate/CalibrateTab';
-import { Button, IconButton, Text } from '../ui';
+import { Button, Text } from '../ui';
 import { PhotoFrame } from './PhotoFrame';
+import { MAX_ZOOM_LEVEL, ZoomControl } from './ZoomControl';
 
-const MAX_ZOOM_LEVEL = 5;
 /** A camera that another app holds reports neither success nor failure. */
 const CAMERA_START_TIMEOUT_MS = 10_000;
 
 export function ViewfinderStep({ isCapturing }: { isCapturing: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { isLandscape } = useLayout();
   const { Viewfinder } = useAdapters();
   const { photo } = useServices();
@@ -37,39 +35,16 @@ export function ViewfinderStep({ isCapturing }: { isCapturing: boolean }): React
     if (viewfinderRef.current) void photo.readDisplay(viewfinderRef.current, session.frameRate);
   }
 
-  const zoomButtonStyle = [
-    styles.zoomButton,
-    { backgroundColor: colors.control, borderColor: colors.border },
-  ];
   return (
     <CalibrateTab
       footer={
-        <View style={styles.controls}>
-          <IconButton
-            icon="remove"
-            tone="primary"
-            label={t('photo.zoomOut')}
-            isDisabled={zoomLevel === 0}
-            onPress={() => setZoomLevel(zoomLevel - 1)}
-            style={zoomButtonStyle}
-          />
-          <Button
-            label={t('photo.takePhoto')}
-            icon="camera-outline"
-            isDisabled={!isReady}
-            isBusy={isCapturing}
-            onPress={handleShutter}
-            style={styles.shutter}
-          />
-          <IconButton
-            icon="add"
-            tone="primary"
-            label={t('photo.zoomIn')}
-            isDisabled={zoomLevel === MAX_ZOOM_LEVEL}
-            onPress={() => setZoomLevel(zoomLevel + 1)}
-            style={zoomButtonStyle}
-          />
-        </View>
+        <Button
+          label={t('photo.takePhoto')}
+          icon="camera-outline"
+          isDisabled={!isReady}
+          isBusy={isCapturing}
+          onPress={handleShutter}
+        />
       }
     >
       <PhotoFrame>
@@ -82,6 +57,7 @@ export function ViewfinderStep({ isCapturing }: { isCapturing: boolean }): React
         <View style={[StyleSheet.absoluteFill, styles.guideLayer]}>
           <View style={styles.guide} />
         </View>
+        <ZoomControl zoomLevel={zoomLevel} onChange={setZoomLevel} />
       </PhotoFrame>
       <Text variant="caption" tone="secondary">
         {t('photo.aimInstructions')} {!isLandscape && t('calibrate.freeRun')}
@@ -91,14 +67,12 @@ export function ViewfinderStep({ isCapturing }: { isCapturing: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  shutter: { flex: 1 },
-  zoomButton: { width: 52, height: 52, borderRadius: RADII.md, borderWidth: 1 },
   guideLayer: { alignItems: 'center', justifyContent: 'center' },
   // White with the surroundings dimmed, so that it shows on any subject in both themes.
   guide: {
     width: '82%',
-    aspectRatio: 3.6,
+    maxWidth: 320,
+    height: 80,
     borderWidth: 2,
     borderColor: '#ffffff',
     borderRadius: RADII.md,

@@ -21,7 +21,7 @@ export const photo: typeof english = {
     action: 'カメラを使う',
   },
   denied: {
-    title: 'カメラへのアクセスがオフです',
+    title: 'カメラの許可が必要です',
     message: '設定でカメラの使用を許可するか、タイムコードを手入力してください。',
   },
   cameraUnavailable: {
@@ -33,16 +33,15 @@ export const photo: typeof english = {
     message: 'カメラが応答しません。やり直すか、タイムコードを手入力してください。',
   },
   recognitionFailed: {
-    title: '写真を読み取れませんでした',
+    title: '読み取りに失敗しました',
     message: '撮り直すか、写っている値を手入力してください。',
   },
   notFound: {
-    title: 'タイムコードが見つかりません',
+    title: 'タイムコード未検出',
     message: '反射を避けて表示を大きく写すか、写っている値を手入力してください。',
   },
   rejected: {
-    title: '{{value}} は{{frameRate}}では無効です',
-    message:
-      '{{reason}}セッションとカメラのフレームレートが同じか確認するか、写っている値を手入力してください。',
+    title: '{{value}} は\n{{frameRate}}では無効です',
+    message: '{{reason}}セッションのフレームレートを確認するか、手入力してください。',
   },
 };
