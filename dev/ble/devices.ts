@@ -1,7 +1,12 @@
 import { BLACKMAGIC_PROFILE } from '../../src/domain/ble/blackmagic';
 import { TENTACLE_PROFILE } from '../../src/domain/ble/tentacle';
 import type { AdvertisementData } from '../../src/domain/ble';
-import { convertFramesToMs, parseTimecode, type FrameRate } from '../../src/domain/timecode';
+import {
+  convertFieldsToFrames,
+  convertFramesToMs,
+  parseFields,
+  type FrameRate,
+} from '../../src/domain/timecode';
 import {
   encodeBlackmagicBattery,
   encodeBlackmagicRecordingFormat,
@@ -63,7 +68,7 @@ export function createFakeDevices(startMs: number): Record<FakeDeviceId, FakeDev
 /** Returns the device's true timecode in fractional frames. */
 export function getPositionFrames(device: FakeDevice, nowMs: number): number {
   const elapsedFrames = (nowMs - device.startMs) / convertFramesToMs(1, device.frameRate);
-  return parseTimecode(device.startTimecode, device.frameRate) + elapsedFrames;
+  return convertFieldsToFrames(parseFields(device.startTimecode), device.frameRate) + elapsedFrames;
 }
 
 function getDisplayedFrames(device: FakeDevice, nowMs: number): number {

@@ -52,6 +52,14 @@ it('detects a first value that starts from zero', () => {
   expect(createCamera().runFrom('00:00:00:03', 5000)).toEqual([true]);
 });
 
+it('detects a take that is in progress on connecting', () => {
+  expect(createCamera().runFrom('00:03:12:00', 5000)).toEqual([true]);
+});
+
+it('accepts a first value from 00:10:00:00', () => {
+  expect(createCamera().runFrom('00:10:00:00', 5000)).toEqual([false]);
+});
+
 it('detects a restart from zero for the whole take', () => {
   const camera = createCamera();
   camera.stopAt('00:00:42:10', 1000);

@@ -5,8 +5,8 @@ import type { TimecodeSample } from './types';
 const STANDSTILL_THRESHOLD_MS = 500;
 /** How far a value can advance beyond the elapsed time, through delay, and still be the same count. */
 const CONTINUITY_TOLERANCE_MS = 2000;
-/** A first value below this has just started from zero. */
-const START_THRESHOLD_MS = 2000;
+/** A first value below this is more likely a take in progress than timecode just after midnight. */
+const FIRST_VALUE_THRESHOLD_MS = 600_000;
 /** A value that falls to below this is a clip length: a new clip, or the display switched during one. */
 const MAX_CLIP_LENGTH_MS = 3_600_000;
 
@@ -23,7 +23,7 @@ export function createClipCounterDetector(frameRate: FrameRate): ClipCounterDete
 
   function isClipLength(sample: TimecodeSample): boolean {
     const positionMs = convertFramesToMs(sample.positionFrames, frameRate);
-    if (lastChange === null) return positionMs < START_THRESHOLD_MS;
+    if (lastChange === null) return positionMs < FIRST_VALUE_THRESHOLD_MS;
 
     const advanceFrames = getShortestDifference(lastChange.positionFrames, sample.positionFrames, frameRate);
     const maxAdvanceMs = sample.receivedMs - lastChange.receivedMs + CONTINUITY_TOLERANCE_MS;

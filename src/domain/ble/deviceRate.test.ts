@@ -21,11 +21,11 @@ it.each([
 );
 
 it.each([
-  [25, false, false, '25'],
-  [24, true, false, '23.976'],
-  [30, true, null, '29.97'],
-  [30, true, false, '29.97NDF'],
-  [60, true, true, '59.94DF'],
+  [25, false, false, '25 fps'],
+  [24, true, false, '23.976 fps'],
+  [30, true, null, '29.97 fps'],
+  [30, true, false, '29.97 NDF'],
+  [60, true, true, '59.94 DF'],
 ])(
   'formatDeviceRate of %d fps, fractional %s, drop-frame %s is %s',
   (nominalRate, isFractional, isDeviceDropFrame, expected) => {

@@ -46,11 +46,11 @@ export function isRateMismatch(
   );
 }
 
-/** Returns a rate in the notation of `FrameRate`: `25`, `23.976`, `29.97DF`, or `29.97` without a flag. */
+/** Returns `25 fps`, `23.976 fps` or `29.97 DF`, and `29.97 fps` without a drop-frame flag. */
 export function formatDeviceRate(rate: DeviceRate, isDeviceDropFrame: boolean | null): string {
-  if (!rate.isFractional) return String(rate.nominalRate);
+  if (!rate.isFractional) return `${rate.nominalRate} fps`;
   const exactRate = Number(((rate.nominalRate * 1000) / 1001).toFixed(3));
   const canDropFrames = rate.nominalRate % 30 === 0;
-  if (!canDropFrames || isDeviceDropFrame === null) return String(exactRate);
-  return `${exactRate}${isDeviceDropFrame ? 'DF' : 'NDF'}`;
+  if (!canDropFrames || isDeviceDropFrame === null) return `${exactRate} fps`;
+  return `${exactRate} ${isDeviceDropFrame ? 'DF' : 'NDF'}`;
 }

@@ -15,7 +15,7 @@ const MIN_STEP_SAMPLE_COUNT = 6;
 const STEP_THRESHOLD_MS = 50;
 
 export interface MinimumDelayFilter {
-  /** Returns the reference of the least-delayed recent sample, or null when `sample` is not accepted. */
+  /** Returns the reference of `sample` with the window's minimum delay, or null when it is not accepted. */
   addSample(sample: TimecodeSample): ClockReference | null;
 }
 
@@ -79,7 +79,8 @@ export function createMinimumDelayFilter(frameRate: FrameRate): MinimumDelayFilt
     }
     candidateSamples = [];
     discardSamplesBeforeStep(sample.receivedMs);
-    return convertSampleToReference(findLeastDelayed(windowSamples), frameRate);
+    const excessDelayMs = getRelativeDelayMs(sample, findLeastDelayed(windowSamples));
+    return convertSampleToReference({ ...sample, receivedMs: sample.receivedMs - excessDelayMs }, frameRate);
   }
 
   return { addSample };
