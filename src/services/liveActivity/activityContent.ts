@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { LiveActivityContent } from '../../adapters/liveActivity/types';
+import type { Marker } from '../../domain/markers/types';
 import type { LiveSession } from '../../domain/sessions/types';
 import {
   convertFramesToFields,
@@ -20,6 +21,13 @@ function getLabelMs(frameCount: number, frameRate: FrameRate): number {
   return Math.round((wholeSeconds + frames / getFrameRateSpec(frameRate).nominalRate) * 1000);
 }
 
+/** Uses the clock of `cameraId`. A marker that is on the other camera alone gets that camera's letter. */
+function formatMarkerTimecode({ positions }: Marker, cameraId: string, frameRate: FrameRate): string {
+  const position = positions.find((candidate) => candidate.cameraId === cameraId) ?? positions[0];
+  const timecode = formatTimecode(position.startFrames, frameRate);
+  return position.cameraId === cameraId ? timecode : `${timecode} (${position.cameraLabel})`;
+}
+
 export function createActivityContent(
   { adapters, clock, cameraClocks }: ServiceContext,
   session: LiveSession,
@@ -37,7 +45,7 @@ export function createActivityContent(
     cameraLabel: session.cameraMode === 'dual' ? camera.label : null,
     timecodeOriginAt: adapters.clock.getWallClockMs() - getLabelMs(frameCount, frameRate),
     lastMarker: lastMarker
-      ? { type: lastMarker.type, timecode: formatTimecode(lastMarker.positions[0].startFrames, frameRate) }
+      ? { type: lastMarker.type, timecode: formatMarkerTimecode(lastMarker, camera.id, frameRate) }
       : null,
     markerCountLabel:
       markerCount === 0 ? t('liveActivity.noMarkers') : t('common.markerCount', { count: markerCount }),

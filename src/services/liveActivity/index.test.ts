@@ -124,6 +124,24 @@ describe('timecode', () => {
     expect([activity.getContent().cameraLabel, readTimer()]).toEqual(['B', '2:00:00']);
   });
 
+  it.each([
+    ['both', 'B', '02:00:00:00'],
+    ['B', 'both', '02:00:00:00 (B)'],
+  ])(
+    'shows a marker on %s, with the target now %s, as %s',
+    async (tapTarget, laterTarget, expectedTimecode) => {
+      const { app, session, activity } = await startRecording({ cameraMode: 'dual' });
+      await session.setClock('02:00:00:00', 'B');
+      await app.services.sessions.setCameraTarget(session.sessionId, tapTarget);
+      await session.tapButton('OK');
+
+      await app.services.sessions.setCameraTarget(session.sessionId, laterTarget);
+      await flushRefresh();
+
+      expect(activity.getContent().lastMarker.timecode).toBe(expectedTimecode);
+    },
+  );
+
   it('drops the 3.6 s that the timer gains in an hour at 23.976, on the return to the foreground', async () => {
     const { app, readTimer } = await startRecording({ frameRate: '23.976' });
     app.adapters.lifecycle.setForeground(false);

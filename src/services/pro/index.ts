@@ -1,6 +1,7 @@
 import type { Offer, ProStatus } from '../../adapters/billing/types';
 import { hasProAccess, type Entitlement } from '../../domain/entitlement';
 import { getEntitlement, saveEntitlement } from '../../storage/entitlementRepository';
+import { awaitOrNull } from '../core/awaitOrNull';
 import type { BackgroundService, ServiceContext } from '../core/serviceContext';
 
 export const STORE_TIMEOUT_MS = 15_000;
@@ -15,14 +16,6 @@ export interface ProService extends BackgroundService {
   restorePro(): Promise<StoreOutcome>;
   /** Returns whether the store's page opened. */
   openSubscriptionSettings(): Promise<boolean>;
-}
-
-/** Returns the result of `query`, or null when it fails or exceeds `STORE_TIMEOUT_MS`. */
-function awaitStoreQuery<Result>(query: Promise<Result>): Promise<Result | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), STORE_TIMEOUT_MS);
-    query.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
-  });
 }
 
 function applyStatus(entitlement: Entitlement, status: ProStatus): Entitlement {
@@ -64,11 +57,11 @@ export function createProService({ adapters, stores, commit }: ServiceContext): 
   }
 
   return {
-    loadOffer: () => awaitStoreQuery(billing.getOffer()),
+    loadOffer: () => awaitOrNull(billing.getOffer(), STORE_TIMEOUT_MS),
 
     async purchasePro() {
       // The payment sheet has no timeout, so a query first proves that the store answers.
-      const offer = await awaitStoreQuery(billing.getOffer());
+      const offer = await awaitOrNull(billing.getOffer(), STORE_TIMEOUT_MS);
       if (offer === null) return 'unreachable';
       const result = await billing.purchase(offer).catch(() => null);
       if (result === null) return 'unreachable';
@@ -81,7 +74,7 @@ export function createProService({ adapters, stores, commit }: ServiceContext): 
 
     async restorePro() {
       // As for a purchase: the password prompt has no timeout.
-      if ((await awaitStoreQuery(billing.isProActive())) === null) return 'unreachable';
+      if ((await awaitOrNull(billing.isProActive(), STORE_TIMEOUT_MS)) === null) return 'unreachable';
       const result = await billing.restore().catch(() => null);
       if (result === null) return 'unreachable';
       if (result.outcome === 'cancelled') return 'cancelled';
