@@ -9,6 +9,7 @@ import { ProjectMenu } from '../components/projects/ProjectMenu';
 import { RecordingCard } from '../components/projects/RecordingCard';
 import { Welcome } from '../components/projects/Welcome';
 import { Button, Fab, PendingScreen, Screen, Text, useListContentStyle } from '../components/ui';
+import { WatchNotice } from '../components/watch/WatchNotice';
 import type { Project } from '../domain/sessions/types';
 import { useRecordingSession } from '../hooks/useLiveSession';
 import { useQuery } from '../hooks/useQuery';
@@ -22,6 +23,7 @@ function ListHeader(): ReactNode {
       <Text role="heading" variant="display">
         {t('projects.title')}
       </Text>
+      <WatchNotice />
       {recordingSession && <RecordingCard session={recordingSession} />}
     </View>
   );
@@ -44,6 +46,7 @@ export function ProjectsScreen(): ReactNode {
           header={<HomeHeader />}
           footer={<Button label={t('projects.createFirst')} icon="add" onPress={() => setIsCreating(true)} />}
         >
+          <WatchNotice />
           <Welcome />
         </Screen>
       ) : (

@@ -39,3 +39,7 @@ describe.each(Object.entries(COLORS))('the %s theme has a contrast of 4.5:1', (_
     expect(getContrastRatio(colors[tone].onFill, colors[tone].fill)).toBeGreaterThanOrEqual(4.5);
   });
 });
+
+it.each(Object.entries(COLORS))('the %s theme has a contrast of 3:1 for strip shapes', (_scheme, colors) => {
+  expect(getLowestContrastRatio(colors.control, Object.values(colors.strip))).toBeGreaterThanOrEqual(3);
+});

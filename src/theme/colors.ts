@@ -1,3 +1,5 @@
+import type { MarkerType } from '../domain/markers/types';
+
 export const TONES = ['accent', 'ok', 'ng', 'keep', 'range', 'neutral'] as const;
 
 /** `ok` also means locked, `ng` recording and error, and `keep` warning. */
@@ -23,6 +25,8 @@ export interface Colors extends Record<Tone, ToneColors> {
   secondaryText: string;
   /** The translucent backdrop of a dialog or a sheet. */
   scrim: string;
+  /** The thin shapes of a marker strip. The light text colors are too dark to tell apart at that size. */
+  strip: Record<MarkerType, string>;
 }
 
 export const COLORS: Record<ColorScheme, Colors> = {
@@ -34,6 +38,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     text: '#e2e8f0',
     secondaryText: '#94a3b8',
     scrim: 'rgba(2, 3, 8, 0.72)',
+    strip: { OK: '#34d399', NG: '#f87171', KEEP: '#fbbf24', RANGE: '#38bdf8' },
     accent: { text: '#818cf8', tint: '#1f2142', border: '#6366f1', fill: '#4f46e5', onFill: '#ffffff' },
     ok: { text: '#34d399', tint: '#122c2a', border: '#238463', fill: '#34d399', onFill: '#0a0b14' },
     ng: { text: '#f87171', tint: '#321c24', border: '#9c494e', fill: '#f87171', onFill: '#0a0b14' },
@@ -49,6 +54,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     text: '#1a1b2e',
     secondaryText: '#4b5563',
     scrim: 'rgba(26, 27, 46, 0.45)',
+    strip: { OK: '#059669', NG: '#e11d48', KEEP: '#b88000', RANGE: '#0284c7' },
     accent: { text: '#4338ca', tint: '#e7e7fc', border: '#6366f1', fill: '#4f46e5', onFill: '#ffffff' },
     ok: { text: '#046c4e', tint: '#d1fae5', border: '#56a78a', fill: '#046c4e', onFill: '#ffffff' },
     ng: { text: '#b91c1c', tint: '#fee2e2', border: '#d97676', fill: '#b91c1c', onFill: '#ffffff' },

@@ -4,7 +4,6 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { StripMarker } from '../../domain/sessions/types';
 import { useTheme } from '../../hooks/useTheme';
 import { RADII, SPACING } from '../../theme';
-import { MARKER_APPEARANCE } from './markerAppearance';
 import { getStripLayout } from './stripLayout';
 
 const HEIGHTS = { small: 24, large: 48 };
@@ -52,7 +51,7 @@ export function MarkerStrip({ markers, size = 'small', onSeek }: MarkerStripProp
               {
                 left: `${start * 100}%`,
                 width: `${(end - start) * 100}%`,
-                backgroundColor: colors.range.fill,
+                backgroundColor: colors.strip.RANGE,
               },
             ]}
           />
@@ -60,10 +59,7 @@ export function MarkerStrip({ markers, size = 'small', onSeek }: MarkerStripProp
         {ticks.map(({ type, position }) => (
           <View
             key={position}
-            style={[
-              styles.tick,
-              { left: `${position * 100}%`, backgroundColor: colors[MARKER_APPEARANCE[type].tone].fill },
-            ]}
+            style={[styles.tick, { left: `${position * 100}%`, backgroundColor: colors.strip[type] }]}
           />
         ))}
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProjectSummary } from '../../domain/sessions/types';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { Card, IconTile, Text, Touchable } from '../ui';
@@ -17,6 +18,7 @@ interface ProjectCardProps {
 export function ProjectCard({ project, onPress, onOpenMenu }: ProjectCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const { formatDate } = useFormatters();
   const details = `${formatDate(project.updatedAt)} · ${t('projects.sessionCount', { count: project.sessionCount })}`;
   return (
@@ -27,7 +29,7 @@ export function ProjectCard({ project, onPress, onOpenMenu }: ProjectCardProps):
         style={styles.content}
         pressedStyle={{ backgroundColor: colors.control }}
       >
-        <IconTile icon="film-outline" />
+        {!isCompact && <IconTile icon="film-outline" />}
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2}>
             {project.name}

@@ -54,7 +54,7 @@ export function Screen({
           paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
-          paddingBottom: hasPinnedBottom ? Math.max(insets.bottom, SPACING.md) : 0,
+          paddingBottom: hasPinnedBottom ? Math.max(insets.bottom, footer ? SPACING.xs : SPACING.md) : 0,
         },
       ]}
     >
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
-  scrollContent: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1, paddingTop: SPACING.xs },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, gap: SPACING.md },
   fabLayer: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   fabColumn: { alignItems: 'flex-end', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },

@@ -16,7 +16,7 @@ export const settings = {
     unsupported: 'Not supported',
     notPaired: 'Not paired',
     appNotInstalled: 'App not installed',
-    unreachable: 'Not reachable',
+    unreachable: 'Not connected',
     connected: 'Connected',
   },
   watchHint: {

@@ -6,7 +6,7 @@ export const info: typeof english = {
     version: 'バージョン {{version}}',
     summary:
       '撮影現場では、使えるテイクに丸を付けて記録します。Circletakeはそれをカメラのタイムコードで残し、そのまま編集に渡せるアプリです。',
-    marking: { title: 'タップをフレーム単位で記録', body: 'OK・NG・KEEP・範囲を、カメラ1台でも2台でも。' },
+    marking: { title: 'フレーム単位で記録', body: 'OK・NG・KEEP・範囲を、カメラ1台でも2台でも。' },
     sync: { title: 'カメラとぴったり同期', body: '写真、手入力、LTC、Bluetoothに対応しています。' },
     offline: {
       title: 'データは端末の中だけ',
@@ -155,6 +155,6 @@ export const info: typeof english = {
   },
   notFound: {
     title: 'ページが見つかりません',
-    message: 'このリンクに対応する画面はありません。',
+    message: 'このリンク先はありません。',
   },
 };

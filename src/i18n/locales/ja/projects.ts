@@ -3,7 +3,7 @@ import type { projects as english } from '../en/projects';
 export const projects: typeof english = {
   title: 'プロジェクト',
   welcomeTitle: 'そのテイクを、\nその場でマーク',
-  welcomeMessage: 'OK・NG・KEEPをカメラのタイムコードで記録。アカウントもアップロードも不要です。',
+  welcomeMessage: 'OK・NG・KEEPをタイムコードで記録。\nアカウントもアップロードも不要です。',
   createFirst: '最初のプロジェクトを作成',
   newProject: '新規プロジェクト',
   create: '作成',

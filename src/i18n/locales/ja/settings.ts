@@ -33,6 +33,6 @@ export const settings: typeof english = {
   languageName: { system: '端末の言語', en: 'English', ja: '日本語' },
   pro: 'Pro',
   proActive: '有効',
-  exportsLeft_one: '無料の書き出し 残り{{count}}回',
-  exportsLeft_other: '無料の書き出し 残り{{count}}回',
+  exportsLeft_one: '無料 残り{{count}}回',
+  exportsLeft_other: '無料 残り{{count}}回',
 };
