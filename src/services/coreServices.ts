@@ -25,7 +25,8 @@ export interface CoreServices extends ServiceContext {
 }
 
 export function createCoreServices(context: ServiceContext): CoreServices {
-  const markerWriter = createMarkerWriter(context);
+  const liveSync = createLiveSyncService(context);
+  const markerWriter = createMarkerWriter(context, liveSync);
   return {
     ...context,
     projects: createProjectService(context),
@@ -35,7 +36,7 @@ export function createCoreServices(context: ServiceContext): CoreServices {
     markers: createMarkerService(context, markerWriter),
     markerWriter,
     calibration: createCalibrationService(context),
-    liveSync: createLiveSyncService(context),
+    liveSync,
     correction: createCorrectionService(context),
     settings: createSettingsService(context),
   };

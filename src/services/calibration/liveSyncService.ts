@@ -33,6 +33,8 @@ export interface LiveSyncService extends BackgroundService {
   reportLock(cameraId: string, reference: ClockReference): void;
   /** The clock runs on from its last reference. Also reported here when the session or the app stops listening. */
   reportLoss(cameraId: string, status: LossStatus): void;
+  /** Stores a report that is still waiting, so that a marker in the same transaction gets the new clock. */
+  writePendingReport(sql: Sql, cameraId: string): Promise<void>;
 }
 
 function needsLossSource(source: SyncSource, status: LossStatus): boolean {
@@ -71,16 +73,9 @@ export function createLiveSyncService(context: ServiceContext): LiveSyncService 
         return;
       }
     }
-    if (pendingReports.get(cameraId) === pending) pendingReports.delete(cameraId);
-    else await flushReports(cameraId);
-  }
-
-  /** One write per camera is in flight at a time, and a newer report replaces one that is waiting. */
-  function submitReport(cameraId: string, report: SignalReport): void {
-    const pending = pendingReports.get(cameraId);
-    const sinceMs = pending?.report.status === report.status ? pending.sinceMs : clock.getNowMs();
-    pendingReports.set(cameraId, { report, sinceMs });
-    if (pending === undefined) void flushReports(cameraId);
+    const latest = pendingReports.get(cameraId);
+    pendingReports.delete(cameraId);
+    if (latest !== undefined && latest !== pending) submitReport(cameraId, latest.report, latest.sinceMs);
   }
 
   function findActiveCamera(cameraId: string): { session: Session; camera: Camera } | null {
@@ -89,20 +84,27 @@ export function createLiveSyncService(context: ServiceContext): LiveSyncService 
     return session && camera ? { session, camera } : null;
   }
 
-  function reportLock(cameraId: string, reference: ClockReference): void {
+  /** Handles a report that needs no new source, and returns whether it was one. */
+  function absorbReport(cameraId: string, report: SignalReport): boolean {
     const active = findActiveCamera(cameraId);
-    if (!active?.camera.input) return;
-    const { source, input } = active.camera;
-    if (!pendingReports.has(cameraId) && isRefinement(source, input, reference, active.session.frameRate)) {
-      cameraClocks.setRefinement(source, reference);
-    } else {
-      submitReport(cameraId, { status: 'locked', input, reference });
-    }
+    if (active === null) return false;
+    const { source } = active.camera;
+    if (report.status !== 'locked') return !needsLossSource(source, report.status);
+    if (!isRefinement(source, report.input, report.reference, active.session.frameRate)) return false;
+    cameraClocks.setRefinement(source, report.reference);
+    return true;
+  }
+
+  /** One write per camera is in flight at a time, and a newer report replaces one that is waiting. */
+  function submitReport(cameraId: string, report: SignalReport, reportedMs = clock.getNowMs()): void {
+    const pending = pendingReports.get(cameraId);
+    if (pending === undefined && absorbReport(cameraId, report)) return;
+    const sinceMs = pending?.report.status === report.status ? pending.sinceMs : reportedMs;
+    pendingReports.set(cameraId, { report, sinceMs });
+    if (pending === undefined) void flushReports(cameraId);
   }
 
   function reportLoss(cameraId: string, status: LossStatus): void {
-    const source = findActiveCamera(cameraId)?.camera.source;
-    if (source && !pendingReports.has(cameraId) && !needsLossSource(source, status)) return;
     submitReport(cameraId, { status });
   }
 
@@ -113,8 +115,17 @@ export function createLiveSyncService(context: ServiceContext): LiveSyncService 
   }
 
   return {
-    reportLock,
     reportLoss,
+
+    reportLock(cameraId, reference) {
+      const input = findActiveCamera(cameraId)?.camera.input;
+      if (input) submitReport(cameraId, { status: 'locked', input, reference });
+    },
+
+    async writePendingReport(sql, cameraId) {
+      const pending = pendingReports.get(cameraId);
+      if (pending !== undefined) await writeReport(sql, cameraId, pending);
+    },
 
     start() {
       // A lock that was stored before a kill is over.

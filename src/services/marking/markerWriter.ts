@@ -7,6 +7,7 @@ import { wrapFrames, type FrameRate } from '../../domain/timecode';
 import type { Sql } from '../../storage/database';
 import { findNextRecordingStop, listRangesEndingAfter, saveMarker } from '../../storage/markerRepository';
 import { getSourceAt, listSourcesByIds } from '../../storage/syncSourceRepository';
+import type { LiveSyncService } from '../calibration/liveSyncService';
 import type { ServiceContext } from '../core/serviceContext';
 
 /**
@@ -42,7 +43,10 @@ async function findImpliedEnd(sql: Sql, session: Session, tap: Tap): Promise<num
   return endMs === Infinity ? null : endMs;
 }
 
-export function createMarkerWriter({ adapters, clock, cameraClocks }: ServiceContext): MarkerWriter {
+export function createMarkerWriter(
+  { adapters, clock, cameraClocks }: ServiceContext,
+  liveSync: LiveSyncService,
+): MarkerWriter {
   function getCorrectedFrames(source: StoredSource, frameRate: FrameRate, monotonicMs: number): number {
     const frames = cameraClocks.getFrames(source, frameRate, monotonicMs);
     return wrapFrames(frames + source.correctionFrames, frameRate);
@@ -51,6 +55,7 @@ export function createMarkerWriter({ adapters, clock, cameraClocks }: ServiceCon
   async function createMarker(sql: Sql, session: Session, tap: Tap): Promise<Marker> {
     const positions: MarkerPosition[] = [];
     for (const camera of getTargetCameras(session, tap.cameraTarget)) {
+      await liveSync.writePendingReport(sql, camera.id);
       const source = await getSourceAt(sql, camera.id, tap.monotonicMs);
       positions.push({
         cameraId: camera.id,

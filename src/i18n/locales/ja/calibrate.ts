@@ -1,3 +1,39 @@
 import type { calibrate as english } from '../en/calibrate';
 
-export const calibrate: typeof english = {};
+export const calibrate: typeof english = {
+  title: 'カメラ{{label}}を同期',
+  method: '同期方法',
+  freeRun: 'カメラのタイムコードはフリーランに設定してください。',
+  mode: '入力する値',
+  modes: { offset: '時計をずらす', typed: '直接入力' },
+  offsetField: 'オフセット',
+  clockBecomes: '適用後',
+  offsetApplied: '適用済み',
+  applyOffset: 'オフセットを適用',
+  typedField: 'カメラのタイムコード',
+  typedInstructions: 'カメラより数秒先の値を入力し、カメラがその値になった瞬間にボタンをタップします。',
+  setAt: '{{timecode}} でタップ',
+  clockSet: '同期しました',
+  compareWithCamera: 'カメラと見比べて微調整してください。',
+  minusFrame: '−1フレーム',
+  plusFrame: '+1フレーム',
+  deleteDigit: '1桁削除',
+  changeSign: '符号を切り替え',
+  correction: {
+    frameCount_one: '{{count}}フレーム',
+    frameCount_other: '{{count}}フレーム',
+    ahead: 'カメラが{{amount}}進んでいます。',
+    behind: 'カメラが{{amount}}遅れています。',
+    earlierDiffers: '以前のマーカーは別の時計で記録されています。',
+    review_one: '{{count}}件を補正…',
+    review_other: '{{count}}件を補正…',
+    title_one: 'カメラ{{label}}のマーカー{{count}}件を補正しますか？',
+    title_other: 'カメラ{{label}}のマーカー{{count}}件を補正しますか？',
+    explanation:
+      '{{difference}}Circletakeの時計がずれていた場合は補正してください。カメラのタイムコードを変更したりジャムし直したりした場合は、そのままで正しい値です。',
+    leave: 'そのままにする',
+    confirm: '補正する',
+    done_one: 'マーカー{{count}}件を補正しました。',
+    done_other: 'マーカー{{count}}件を補正しました。',
+  },
+};

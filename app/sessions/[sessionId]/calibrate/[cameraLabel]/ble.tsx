@@ -1,0 +1,1 @@
+export { BleTab as default } from '../../../../../src/screens/calibrate/BleTab';

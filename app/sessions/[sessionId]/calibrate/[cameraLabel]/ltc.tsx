@@ -1,0 +1,1 @@
+export { LtcTab as default } from '../../../../../src/screens/calibrate/LtcTab';

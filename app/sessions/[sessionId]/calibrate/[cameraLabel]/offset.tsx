@@ -1,0 +1,1 @@
+export { OffsetTab as default } from '../../../../../src/screens/calibrate/OffsetTab';

@@ -1,0 +1,1 @@
+export { PhotoTab as default } from '../../../../../src/screens/calibrate/PhotoTab';

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { LiveSession } from '../../domain/sessions/types';
+import { useQuery } from '../../hooks/useQuery';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useServices } from '../../hooks/useServices';
+import { CONTROL_MAX_FONT_SCALE, SPACING } from '../../theme';
+import { MARKER_ROW_HEIGHT, MarkerRow } from '../markers/MarkerRow';
+import { MarkerStrip } from '../markers/MarkerStrip';
+import { Card, Divider, SectionHeader, Text, Touchable } from '../ui';
+import { SlideIn } from './SlideIn';
+
+/** The strip draws this many of the newest markers, so that its cost does not grow with the session. */
+const STRIP_MARKER_COUNT = 30;
+
+function RecentStrip({ sessionId }: { sessionId: string }): ReactNode {
+  const { data } = useQuery(sessionId, ({ markers }) =>
+    markers.listStripMarkers(sessionId, STRIP_MARKER_COUNT),
+  );
+  return (
+    <Card>
+      <MarkerStrip size="large" markers={data ?? []} />
+    </Card>
+  );
+}
+
+function NoMarkers(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.empty}>
+      <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        {t('session.emptyTitle')}
+      </Text>
+      <Text variant="caption" tone="secondary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        {t('session.emptyMessage')}
+      </Text>
+    </View>
+  );
+}
+
+interface RecentMarkersProps {
+  session: LiveSession;
+  hasStrip: boolean;
+}
+
+export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const isMotionReduced = useReducedMotion();
+  const [mountedMs] = useState(clock.getNowMs);
+  const { id, markerCount: count } = session;
+  const allMarkersLink = (
+    <Touchable
+      aria-label={t('session.allMarkersLabel', { count })}
+      onPress={() => router.push(`/sessions/${id}/markers`)}
+      // It grows downwards only, so that it never takes a touch from the marker buttons above it.
+      hitSlop={{ bottom: 20, left: SPACING.lg }}
+      style={styles.link}
+    >
+      <Text variant="label" tone="accent" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        {t('session.allMarkers', { count })}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <View style={styles.container}>
+      <SectionHeader title={t('session.recent')} trailing={allMarkersLink} style={styles.header} />
+      {count === 0 && <NoMarkers />}
+      {count > 0 && hasStrip && <RecentStrip sessionId={id} />}
+      {count > 0 && (
+        <Card isPadded={false} style={[styles.list, hasStrip && styles.listBelowStrip]}>
+          <ScrollView>
+            {session.recentMarkers.map((marker, index) => (
+              <SlideIn
+                key={marker.id}
+                distance={isMotionReduced || marker.monotonicMs <= mountedMs ? 0 : MARKER_ROW_HEIGHT}
+              >
+                {index > 0 && <Divider />}
+                <MarkerRow
+                  marker={marker}
+                  frameRate={session.frameRate}
+                  hasCameraLabels={session.cameraMode === 'dual'}
+                  onPress={() => router.push(`/markers/${marker.id}`)}
+                />
+              </SlideIn>
+            ))}
+          </ScrollView>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: SPACING.xs, overflow: 'hidden' },
+  header: { zIndex: 1 },
+  link: { minHeight: 24, minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
+  empty: { flex: 1, justifyContent: 'center', gap: 2 },
+  list: { flexShrink: 1 },
+  listBelowStrip: { marginTop: SPACING.sm },
+});
