@@ -36,8 +36,8 @@ it.each([
   ['RANGE, 10:00:00:00 · 0:42', { type: 'RANGE', endFrames: TEN_HOURS_FRAMES + 42 * 25 }],
   ['OK, 10:00:00:00, Camera B', { cameraLabels: ['B'], hasCameraLabels: true }],
   ['OK, 10:00:00:00, Cameras A and B', { cameraLabels: ['A', 'B'], hasCameraLabels: true }],
-])('is labelled "%s"', (expectedLabel, options) => {
+])('is labelled "%s"', async (expectedLabel, options) => {
   renderRow(options);
 
-  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
