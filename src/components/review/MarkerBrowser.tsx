@@ -96,7 +96,12 @@ const styles = StyleSheet.create({
   landscapeBrowser: { flexDirection: 'row' },
   topControls: { flexGrow: 0, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   sideControls: { flexGrow: 0, width: '45%' },
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  controls: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   sideControlsContent: { paddingRight: 0 },
   list: { flex: 1 },
 });

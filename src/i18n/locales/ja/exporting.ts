@@ -60,7 +60,7 @@ export const exporting: typeof english = {
       step3: '種類で絞り込むと、使うテイクを一覧にできます。',
     },
   },
-  remaining: '無料の書き出し 残り{{remaining}}回（全{{limit}}回）',
+  remaining: '無料書き出し 残り{{remaining}}/{{limit}}回',
   preparing: 'ファイルを作成中',
   outcomes: {
     completed: '共有しました。',
