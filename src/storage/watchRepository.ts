@@ -32,8 +32,11 @@ export function countPendingDiscards(sql: Sql): Promise<DiscardCount[]> {
   );
 }
 
-export async function clearPendingDiscards(sql: Sql): Promise<void> {
-  await sql.run('UPDATE watch_events SET is_notice_pending = 0 WHERE is_notice_pending = 1');
+export async function clearPendingDiscards(sql: Sql, reason: DiscardReason): Promise<void> {
+  await sql.run(
+    'UPDATE watch_events SET is_notice_pending = 0 WHERE is_notice_pending = 1 AND discard_reason = ?',
+    [reason],
+  );
 }
 
 /** Keeps the earliest end of each range. */

@@ -1,36 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { Banner } from '../ui';
-
-interface WatchNoticeProps {
-  style?: StyleProp<ViewStyle>;
-}
+import { NoticeBar } from '../session/NoticeBar';
 
 /** Tells the user about watch taps that have no marker. Renders nothing when there are none. */
-export function WatchNotice({ style }: WatchNoticeProps): ReactNode {
+export function WatchNotice(): ReactNode {
   const { t } = useTranslation();
   const { watch } = useServices();
   const { discardCounts, deliveryProblem } = useStore(watch.store);
   const dismissal = useAction();
+  // The Session screen has room for one notice, so the reasons appear one after another.
+  const [discardCount] = discardCounts;
 
   if (deliveryProblem !== null)
-    return <Banner icon="watch-outline" message={t(`watch.problem.${deliveryProblem}`)} style={style} />;
-  if (discardCounts.length === 0) return null;
+    return <NoticeBar tone="keep" message={t(`watch.problem.${deliveryProblem}`)} />;
+  if (discardCount === undefined) return null;
 
-  const lines = discardCounts.map(({ reason, count }) => t(`watch.discarded.${reason}`, { count }));
-  if (dismissal.errorMessage !== null) lines.push(dismissal.errorMessage);
+  const { reason, count } = discardCount;
   return (
-    <Banner
+    <NoticeBar
       tone="ng"
-      icon="watch-outline"
-      message={lines.join('\n')}
-      onDismiss={() => dismissal.run(watch.dismissDiscards)}
-      style={style}
+      message={dismissal.errorMessage ?? t(`watch.discarded.${reason}`, { count })}
+      onDismiss={() => dismissal.run(() => watch.dismissDiscards(reason))}
     />
   );
 }

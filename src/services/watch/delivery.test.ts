@@ -132,7 +132,7 @@ describe('taps without a marker', () => {
   it('does not repeat a dismissed report after a relaunch', async () => {
     const { app } = await tapInDeletedSession();
 
-    await app.services.watch.dismissDiscards();
+    await app.services.watch.dismissDiscards('sessionDeleted');
     await app.relaunch();
 
     expect(app.services.watch.store.getState().discardCounts).toEqual([]);

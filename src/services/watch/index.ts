@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { WatchStatus } from '../../adapters/watch/types';
-import { decodeEventBatch, type EventBatch } from '../../domain/watch/protocol';
+import { decodeEventBatch, type DiscardReason, type EventBatch } from '../../domain/watch/protocol';
 import { clearPendingDiscards, countPendingDiscards } from '../../storage/watchRepository';
 import { createWatchStore, type WatchStoreState } from '../../stores/watchStore';
 import type { BackgroundService } from '../core/serviceContext';
@@ -14,8 +14,8 @@ const MEASUREMENT_INTERVAL_MS = 60_000;
 
 export interface WatchService extends BackgroundService {
   store: StoreApi<WatchStoreState>;
-  /** Clears `discardCounts` for good. */
-  dismissDiscards(): Promise<void>;
+  /** Removes `reason` from `discardCounts`, also for later launches. */
+  dismissDiscards(reason: DiscardReason): Promise<void>;
 }
 
 export function createWatchService(core: CoreServices): WatchService {
@@ -71,8 +71,8 @@ export function createWatchService(core: CoreServices): WatchService {
   return {
     store,
 
-    async dismissDiscards() {
-      await core.commit(clearPendingDiscards);
+    async dismissDiscards(reason) {
+      await core.commit((sql) => clearPendingDiscards(sql, reason));
       await loadDiscardCounts();
     },
 

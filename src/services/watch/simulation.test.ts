@@ -2,7 +2,7 @@ import { SIMULATED_TAP_COUNT, simulateShootingDay } from '../../../tests/support
 
 const MAX_ERROR_MS = 40;
 /** Set WATCH_SEED_COUNT to run more seeds and print the errors of each. */
-const { WATCH_SEED_COUNT } = process.env;
+const WATCH_SEED_COUNT = process.env.WATCH_SEED_COUNT;
 const seeds = Array.from({ length: Number(WATCH_SEED_COUNT ?? 1) }, (_, index) => index + 1);
 
 it.each(seeds)('gives each of 1,000 taps one marker within 40 ms (seed %i)', async (seed) => {

@@ -8,9 +8,7 @@ export const watch = {
     malformed_other: '{{count}} watch markers were not saved, because they could not be read.',
   },
   problem: {
-    newerVersion:
-      'Update Circletake on this iPhone to receive markers from your watch. The watch keeps them until then.',
-    writeFailed:
-      'Markers from your watch could not be saved yet. The watch keeps them and tries again. Check that this iPhone has free storage.',
+    newerVersion: 'Update Circletake on this iPhone. Your watch keeps its markers until then.',
+    writeFailed: 'Watch markers can’t be saved yet and stay on your watch. Check this iPhone’s free storage.',
   },
 };

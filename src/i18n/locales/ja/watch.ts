@@ -11,9 +11,7 @@ export const watch: typeof english = {
     malformed_other: 'データを読み取れなかったため、Watchのマーカー{{count}}件を保存できませんでした。',
   },
   problem: {
-    newerVersion:
-      'Watchのマーカーを受信するには、このiPhoneのCircletakeをアップデートしてください。それまでマーカーはWatchに保持されます。',
-    writeFailed:
-      'Watchのマーカーをまだ保存できていません。マーカーはWatchに保持され、自動で再送されます。iPhoneの空き容量を確認してください。',
+    newerVersion: 'iPhoneのCircletakeを更新してください。それまでマーカーはWatchに残ります。',
+    writeFailed: 'マーカーを保存できないため、Watchに残しています。iPhoneの空き容量を確認してください。',
   },
 };
