@@ -9,11 +9,13 @@ import { CalibrateTab } from '../../components/calibrate/CalibrateTab';
 import { AlertText, Banner, Button, EmptyState, LoadingState, Text } from '../../components/ui';
 import { useBleTab } from '../../hooks/useBleTab';
 import { useCalibrateTarget } from '../../hooks/useCalibrateTarget';
+import { useLayout } from '../../hooks/useLayout';
 
 export function BleTab(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { session, camera } = useCalibrateTarget();
+  const { isLandscape } = useLayout();
   const model = useBleTab();
   const { problem, selectedDevice, listedDevices, hasFoundNothing, errorMessage } = model;
   const ltcAction = {
@@ -55,8 +57,9 @@ export function BleTab(): ReactNode {
     );
   }
 
+  // The key scrolls a newly selected device into view.
   return (
-    <CalibrateTab footer={footer}>
+    <CalibrateTab key={selectedDevice?.input.deviceId} footer={footer}>
       {problem && (
         <BleProblemNotice
           problem={problem}
@@ -84,9 +87,11 @@ export function BleTab(): ReactNode {
         />
       )}
       {problem === null && <NearbyDeviceList devices={listedDevices} onSelect={model.selectDevice} />}
-      <Text variant="caption" tone="secondary">
-        {t('calibrate.freeRun')}
-      </Text>
+      {!isLandscape && (
+        <Text variant="caption" tone="secondary">
+          {t('calibrate.freeRun')}
+        </Text>
+      )}
       {selectedDevice === null && (
         <Text variant="caption" tone="secondary">
           {t('ble.supportedDevices')}

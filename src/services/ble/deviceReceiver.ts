@@ -6,7 +6,6 @@ import {
   createMinimumDelayFilter,
   type BleProfile,
   type ConnectedProfile,
-  type DeviceRate,
   type DeviceReading,
 } from '../../domain/ble';
 import type { ClockReference } from '../../domain/sync/types';

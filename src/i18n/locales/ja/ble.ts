@@ -4,9 +4,9 @@ export const ble: typeof english = {
   selected: '選択中',
   nearby: '近くの機器',
   scanning: '検索中…',
-  searching: 'タイムコード機器を探しています…',
+  searching: '対応機器を探しています…',
   starting: 'Bluetoothを準備しています…',
-  deviceTimecode: '機器のタイムコード',
+  deviceTimecode: '機器のTC',
   statusTitle: '状態',
   status: {
     connecting: '接続中…',
@@ -34,7 +34,7 @@ export const ble: typeof english = {
   rateMismatch:
     '機器は{{deviceRate}}、このセッションは{{sessionRate}}です。機器のフレームレートを確認してください。',
   noneFound: {
-    title: 'タイムコード機器が見つかりません',
+    title: '対応機器が見つかりません',
     message:
       '検索を続けています。TentacleやBlackmagicのカメラのBluetoothをオンにして近づけ、その機器に接続中のほかのアプリを終了してください。',
   },
@@ -44,14 +44,14 @@ export const ble: typeof english = {
       message: '受信するには、この端末のBluetoothをオンにしてください。タイムコードは進み続けています。',
     },
     denied: {
-      title: 'Bluetoothの使用が許可されていません',
+      title: 'Bluetoothの許可が必要です',
       message:
         '設定でBluetooth（付近のデバイス）の使用を許可してください。タイムコードの受信にのみ使用します。',
     },
     unsupported: {
       title: 'Bluetoothを使用できません',
       message:
-        'この端末はBluetooth Low Energyに対応していません。ケーブル、写真、オフセットで同期してください。',
+        'この端末はBluetooth Low Energyに対応していません。LTC、写真、手動のいずれかで同期してください。',
     },
     locationOff: {
       title: '位置情報がオフです',
