@@ -8,7 +8,7 @@ const markersScene: Scene = {
     await captureState('single');
 
     await pressControl(t('markers.search'));
-    const searchField = page.getByRole('textbox', { name: t('markers.search') });
+    const searchField = page.getByRole('searchbox', { name: t('markers.search') });
     await searchField.fill('boom');
     await captureState('search');
     await searchField.fill('crane');
