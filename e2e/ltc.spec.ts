@@ -10,8 +10,10 @@ async function lockCameraA(page: Page, cameraMode: 'single' | 'dual') {
     const draft = { name: 'Day 1', cameraMode: mode, cameraLabel: 'A', frameRate: '25' } as const;
     const sessionId = await sessions.createSession(await projects.createProject('Pilot'), draft);
     circletake.fakes.ltcInput.setTimecode('14:00:00:00');
-    circletake.openRoute(`/sessions/${sessionId}/calibrate/A/ltc`);
+    circletake.openRoute(`/sessions/${sessionId}`);
   }, cameraMode);
+  await page.getByRole('button', { name: /Camera A/ }).click();
+  await page.getByRole('tab', { name: 'LTC' }).click();
   await page.getByRole('button', { name: 'Start listening' }).click();
   await expect(page.getByTestId('ltc-status')).toContainText('Locked');
 }
@@ -50,7 +52,7 @@ test('asks about a moved cable without moving or covering the marker buttons', a
   const prompt = page.getByTestId('ltc-camera-prompt');
   expect((await prompt.boundingBox())!.y).toBeGreaterThanOrEqual(buttonBox!.y + buttonBox!.height);
   expect(await rangeButton.boundingBox()).toEqual(buttonBox);
-  await prompt.getByRole('button', { name: 'Camera B' }).click();
+  await prompt.getByRole('button', { name: 'From camera B' }).click();
   await expect(getClock(page, 'B')).toContainText('02:00:');
   await expect(getClock(page, 'A')).toContainText('14:00:');
 });

@@ -37,7 +37,7 @@ describe('on the Session screen', () => {
     ltcInput.setTimecode('02:00:00:00');
     await advanceTime(LOCK_DURATION_MS);
 
-    await pressControl('Camera B');
+    await pressControl('From camera B');
     await advanceTime(LOCK_DURATION_MS);
 
     expect(readDisplayedClock('A')).toMatch(/^14:32:08/);
@@ -51,5 +51,16 @@ describe('on the Session screen', () => {
     await advanceTime(1300);
 
     expect(screen.getByText(/The signal is 24 fps and this session is 25 fps/)).toBeOnTheScreen();
+  });
+
+  it('does not repeat a dismissed rate warning after the next marker', async () => {
+    await openSession({ frameRate: '24' });
+    await advanceTime(1300);
+
+    await pressControl('Dismiss');
+    await pressControl('OK');
+    await advanceTime(6000);
+
+    expect(screen.queryByText(/The signal is/)).toBeNull();
   });
 });

@@ -65,7 +65,9 @@ export const scenes: Scene[] = [
         (sessionId) => circletake.services.recording.startRecording(sessionId),
         sessionIds[1],
       );
-      await captureWhenShown(context, t('ltc.otherSession.title'), 'other-session');
+      await openRoute('/');
+      await openRoute(`/sessions/${sessionIds[0]}/calibrate/A/ltc`);
+      await captureWhenShown(context, t('ltc.otherSession.open'), 'other-session');
     },
   },
   {
@@ -73,6 +75,7 @@ export const scenes: Scene[] = [
     async run(context) {
       const { page, t, sessionIds, openRoute, pressControl } = context;
       const sessionUrl = `/sessions/${sessionIds[2]}`;
+      await page.evaluate(() => circletake.fakes.ltcInput.setRate('23.976'));
       await openRoute(`${sessionUrl}/calibrate/A/ltc`);
       await pressControl(t('ltc.start'));
       await page.getByTestId('ltc-status').getByText(t('ltc.statuses.locked')).waitFor();

@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { CONTROL_MAX_FONT_SCALE, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme';
+import { CONTROL_MAX_FONT_SCALE, RADII, SPACING } from '../../theme';
 import { Button, IconButton, Text } from '../ui';
 
 /** Asks which camera an unexpected signal belongs to. One row, so that it fits below the marker buttons. */
@@ -20,12 +20,19 @@ export function LtcCameraPrompt({ cameras }: { cameras: Camera[] }): ReactNode {
   useAnnouncement(message);
 
   const choices = [
-    ...cameras.map(({ id, label }) => ({ label, name: t('common.camera', { label }), cameraIds: [id] })),
-    { label: t('ltc.prompt.both'), name: t('common.bothCameras'), cameraIds: cameras.map(({ id }) => id) },
+    ...cameras.map(({ id, label }) => ({
+      label,
+      name: t('ltc.prompt.fromCamera', { label }),
+      cameraIds: [id],
+    })),
+    { label: t('ltc.prompt.both'), name: t('ltc.prompt.fromBoth'), cameraIds: cameras.map(({ id }) => id) },
   ];
 
   return (
-    <View testID="ltc-camera-prompt" style={[styles.prompt, { backgroundColor: colors.keep.tint }]}>
+    <View
+      testID="ltc-camera-prompt"
+      style={[styles.prompt, { backgroundColor: colors.surface, borderColor: colors.keep.border }]}
+    >
       <Text variant="caption" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
@@ -34,9 +41,8 @@ export function LtcCameraPrompt({ cameras }: { cameras: Camera[] }): ReactNode {
           key={label}
           label={label}
           aria-label={name}
-          variant="text"
+          variant="secondary"
           size="small"
-          tone="keep"
           style={styles.choice}
           onPress={() => action.run(() => ltc.assignInput(cameraIds))}
         />
@@ -47,7 +53,7 @@ export function LtcCameraPrompt({ cameras }: { cameras: Camera[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.md },
+  prompt: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.md, borderWidth: 1 },
   message: { flex: 1, paddingVertical: SPACING.xs, paddingLeft: SPACING.md },
-  choice: { minWidth: MIN_TARGET_SIZE, paddingHorizontal: SPACING.xs },
+  choice: { marginLeft: SPACING.xs, marginVertical: SPACING.xs, paddingHorizontal: SPACING.xs },
 });

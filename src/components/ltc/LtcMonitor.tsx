@@ -6,7 +6,8 @@ import type { Camera, Session } from '../../domain/sessions/types';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { CalibrateTab } from '../calibrate/CalibrateTab';
-import { AlertText, Button, ListGroup, SwitchRow, Text } from '../ui';
+import { AlertText, Button, ListGroup, SwitchRow } from '../ui';
+import { FreeRunHint } from './FreeRunHint';
 import { LevelMeter } from './LevelMeter';
 import { LtcCameraPrompt } from './LtcCameraPrompt';
 import { SignalDetails } from './SignalDetails';
@@ -56,9 +57,7 @@ export function LtcMonitor({ session, camera }: LtcMonitorProps): ReactNode {
           />
         </ListGroup>
       )}
-      <Text variant="caption" tone="secondary">
-        {t('calibrate.freeRun')}
-      </Text>
+      <FreeRunHint />
     </CalibrateTab>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Session } from '../../domain/sessions/types';
@@ -13,12 +13,10 @@ export function LtcNotice({ session }: { session: Session }): ReactNode {
   const isActiveSession = useStore(stores.session, ({ activeSession }) => activeSession?.id === session.id);
   const needsCameraChoice = useStore(ltc.routingStore, (routing) => routing.needsCameraChoice);
   const mismatchMessage = useLtcMismatch(session.frameRate);
-  const [dismissedMessage, setDismissedMessage] = useState<string | null>(null);
+  const isMismatchDismissed = useStore(ltc.mismatchDismissalStore);
 
   if (!isActiveSession) return null;
   if (needsCameraChoice) return <LtcCameraPrompt cameras={session.cameras} />;
-  if (mismatchMessage === null || mismatchMessage === dismissedMessage) return null;
-  return (
-    <NoticeBar tone="keep" message={mismatchMessage} onDismiss={() => setDismissedMessage(mismatchMessage)} />
-  );
+  if (mismatchMessage === null || isMismatchDismissed) return null;
+  return <NoticeBar tone="keep" message={mismatchMessage} onDismiss={ltc.dismissMismatch} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CalibrateTab } from '../../components/calibrate/CalibrateTab';
+import { FreeRunHint } from '../../components/ltc/FreeRunHint';
 import { LtcMonitor } from '../../components/ltc/LtcMonitor';
 import { AlertText, Banner, Button, EmptyState, LoadingState } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
@@ -79,11 +80,8 @@ function IdleState(): ReactNode {
       {otherLtcCamera && (
         <Banner tone="accent" message={t('ltc.intro.takeOver', { label: otherLtcCamera.label })} />
       )}
-      <EmptyState
-        icon="pulse"
-        title={t('ltc.intro.title')}
-        message={`${t('ltc.intro.message')}\n${t('calibrate.freeRun')}`}
-      />
+      <EmptyState icon="pulse" title={t('ltc.intro.title')} message={t('ltc.intro.message')} />
+      <FreeRunHint />
     </CalibrateTab>
   );
 }

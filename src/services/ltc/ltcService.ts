@@ -13,6 +13,8 @@ export interface LtcService extends BackgroundService {
   statusStore: StoreApi<ReceiverStatus>;
   readoutStore: StoreApi<ReceiverReadout>;
   routingStore: StoreApi<RoutingState>;
+  /** True from `dismissMismatch` until the measured rate changes or the lock ends. */
+  mismatchDismissalStore: StoreApi<boolean>;
   /**
    * Asks for the microphone permission, and gives the input to exactly `cameraIds` of the active session.
    * A camera that loses the input runs free.
@@ -21,12 +23,14 @@ export interface LtcService extends BackgroundService {
   releaseInput(cameraId: string): Promise<void>;
   /** Answers the camera question with "neither": the clocks keep running free. */
   ignoreSignal(): void;
+  dismissMismatch(): void;
   retryCapture(): void;
 }
 
 export function createLtcService(core: CoreServices): LtcService {
   const { ltcInput, lifecycle, clock } = core.adapters;
   const permissionStore = createStore<PermissionStatus | null>(() => null);
+  const mismatchDismissalStore = createStore(() => false);
   const router = createCameraRouter(core);
   const receiver = createLtcReceiver(ltcInput, clock, router);
   let removeListeners: (() => void)[] = [];
@@ -75,15 +79,20 @@ export function createLtcService(core: CoreServices): LtcService {
     statusStore: receiver.statusStore,
     readoutStore: receiver.readoutStore,
     routingStore: router.store,
+    mismatchDismissalStore,
     assignInput,
     releaseInput,
     ignoreSignal: router.ignoreSignal,
+    dismissMismatch: () => mismatchDismissalStore.setState(true),
     retryCapture: receiver.restartListening,
 
     start() {
       removeListeners = [
         permissionStore.subscribe(updateListening),
         core.stores.session.subscribe(updateListening),
+        receiver.statusStore.subscribe((status, previous) => {
+          if (status.measuredRate !== previous.measuredRate) mismatchDismissalStore.setState(false);
+        }),
         lifecycle.addForegroundListener(handleForegroundChange),
       ];
       void refreshPermission();

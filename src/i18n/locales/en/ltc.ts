@@ -14,7 +14,7 @@ export const ltc = {
   otherSession: {
     title: 'Another session is recording',
     message: 'The timecode input serves “{{name}}” until you stop recording there.',
-    open: 'Open that session',
+    open: 'Go to that session',
   },
   inputLevel: 'Input level',
   level: '{{value}} dBFS',
@@ -47,8 +47,10 @@ export const ltc = {
   },
   mismatch: 'The signal is {{ltcRate}} and this session is {{sessionRate}}. Check the camera’s rate.',
   prompt: {
-    question: 'Which camera is this timecode from?',
+    question: 'Which camera is this LTC from?',
     both: 'Both',
+    fromCamera: 'From camera {{label}}',
+    fromBoth: 'From both cameras',
     ignore: 'Ignore this signal',
   },
 };

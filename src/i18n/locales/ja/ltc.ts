@@ -9,7 +9,7 @@ export const ltc: typeof english = {
     takeOver: 'カメラ{{label}}が入力を使用中です。開始すると、カメラ{{label}}はフリーランになります。',
   },
   denied: {
-    title: 'マイクへのアクセスがオフです',
+    title: 'マイクの許可が必要です',
     message:
       'タイムコードケーブルはマイクとして扱われます。設定でCircletakeのマイクを許可してから戻ってください。音声は録音しません。',
   },
@@ -50,8 +50,10 @@ export const ltc: typeof english = {
   mismatch:
     '信号は{{ltcRate}}ですが、このセッションは{{sessionRate}}です。カメラのレートを確認してください。',
   prompt: {
-    question: 'どのカメラのタイムコードですか？',
+    question: 'どのカメラのLTCですか？',
     both: '両方',
+    fromCamera: 'カメラ{{label}}の信号',
+    fromBoth: '両方のカメラの信号',
     ignore: 'この信号を無視',
   },
 };
