@@ -19,6 +19,8 @@ const withLegacyPermissionLimit: ConfigPlugin = (config) =>
       $: { 'android:name': name, 'android:maxSdkVersion': '30', 'tools:node': 'replace' },
     }));
     manifest['uses-permission'] = [...otherPermissions, ...limitedPermissions];
+    // The library's plugin adds the two location permissions a second time, in this form.
+    delete manifest['uses-permission-sdk-23'];
     return modConfig;
   });
 
