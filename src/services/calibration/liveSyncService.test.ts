@@ -69,6 +69,51 @@ it('times a tap made on a full disk by the jump that could not be stored before 
   expect(await session.describeMarkers()).toEqual(['OK A 15:00:00:10']);
 });
 
+describe('after a jump and a tap on a full disk', () => {
+  async function launchWithUnstoredJump() {
+    const camera = await launchLockedCamera();
+    camera.app.adapters.database.setFault('diskFull');
+    await camera.reportLock('15:00:00:00');
+    await jest.advanceTimersByTimeAsync(400);
+    await camera.session.tapButton('OK');
+    await jest.advanceTimersByTimeAsync(400);
+    return camera;
+  }
+
+  async function freeDisk(app) {
+    app.adapters.database.setFault(null);
+    await app.services.marking.retryFailedTaps();
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
+  it('keeps the jump when the user leaves the app to free space', async () => {
+    const { app, session } = await launchWithUnstoredJump();
+    app.adapters.lifecycle.setForeground(false);
+
+    await freeDisk(app);
+
+    expect(await session.describeMarkers()).toEqual(['OK A 15:00:00:10']);
+  });
+
+  it('does not time the tap by a second jump', async () => {
+    const { app, session, reportLock } = await launchWithUnstoredJump();
+    await reportLock('16:00:00:00');
+
+    await freeDisk(app);
+
+    expect(await session.describeMarkers()).toEqual(['OK A 15:00:00:10']);
+  });
+
+  it("stores each jump once, although the tap's transaction and the retry both write it", async () => {
+    const { app, reportLock } = await launchWithUnstoredJump();
+    await reportLock('16:00:00:00');
+
+    await freeDisk(app);
+
+    expect(app.database.queryRows("SELECT id FROM sync_sources WHERE kind = 'ltc'")).toHaveLength(3);
+  });
+});
+
 it.each([
   ['a kill', (app) => app.relaunch()],
   ['going to the background', (app) => app.adapters.lifecycle.setForeground(false)],

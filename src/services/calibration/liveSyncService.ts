@@ -1,31 +1,19 @@
 import { hasErrorCode } from '../../domain/errors';
-import type { Camera, CameraInput, Session } from '../../domain/sessions/types';
-import {
-  createLockedSource,
-  createUnlockedSource,
-  isLiveSource,
-  isRefinement,
-  type ClockReference,
-  type SyncSource,
-  type SyncStatus,
-} from '../../domain/sync';
+import type { Camera, Session } from '../../domain/sessions/types';
+import { isRefinement, type ClockReference } from '../../domain/sync';
 import type { Sql } from '../../storage/database';
-import { getCamera } from '../../storage/sessionRepository';
-import { insertSource } from '../../storage/syncSourceRepository';
 import type { BackgroundService, ServiceContext } from '../core/serviceContext';
+import {
+  isRepeatedReport,
+  needsLossSource,
+  writeReports,
+  type LossStatus,
+  type PendingReport,
+  type SignalReport,
+} from './signalReports';
 import { createSourceIdentity } from './sourceIdentity';
 
 const RETRY_DELAY_MS = 1000;
-
-type LossStatus = Exclude<SyncStatus, 'locked'>;
-type SignalReport =
-  { status: 'locked'; input: CameraInput; reference: ClockReference } | { status: LossStatus };
-
-interface PendingReport {
-  report: SignalReport;
-  /** When the stored source stopped being right. The new source is valid from then, however late it is stored. */
-  sinceMs: number;
-}
 
 /** Turns reports from LTC and Bluetooth into sync sources. Reports never throw: a failed write is retried. */
 export interface LiveSyncService extends BackgroundService {
@@ -33,49 +21,37 @@ export interface LiveSyncService extends BackgroundService {
   reportLock(cameraId: string, reference: ClockReference): void;
   /** The clock runs on from its last reference. Also reported here when the session or the app stops listening. */
   reportLoss(cameraId: string, status: LossStatus): void;
-  /** Stores a report that is still waiting, so that a marker in the same transaction gets the new clock. */
-  writePendingReport(sql: Sql, cameraId: string): Promise<void>;
-}
-
-function needsLossSource(source: SyncSource, status: LossStatus): boolean {
-  return isLiveSource(source) && source.status !== status;
+  /** Stores the reports that are still waiting, so that a marker in the same transaction gets their clock. */
+  writePendingReports(sql: Sql, cameraId: string): Promise<void>;
 }
 
 export function createLiveSyncService(context: ServiceContext): LiveSyncService {
-  const { adapters, clock, cameraClocks, stores, commit } = context;
-  const pendingReports = new Map<string, PendingReport>();
+  const { adapters, cameraClocks, stores, commit } = context;
+  const pendingReports = new Map<string, PendingReport[]>();
   let removeListeners: (() => void)[] = [];
   let isStopped = false;
 
-  async function writeReport(sql: Sql, cameraId: string, { report, sinceMs }: PendingReport): Promise<void> {
-    const { session, camera } = await getCamera(sql, cameraId);
-    const previous = cameraClocks.getRefinedSource(camera.source);
-    const validFromMs = Math.max(sinceMs, previous.validFromMs);
-    const identity = { ...createSourceIdentity(context, cameraId), validFromMs };
-    if (report.status !== 'locked') {
-      if (!needsLossSource(previous, report.status)) return;
-      return insertSource(sql, createUnlockedSource(identity, previous, report.status));
-    }
-    const { input, reference } = report;
-    const isInputStillChosen = JSON.stringify(camera.input) === JSON.stringify(input);
-    if (!isInputStillChosen || isRefinement(camera.source, input, reference, session.frameRate)) return;
-    await insertSource(sql, createLockedSource(identity, previous, input, reference, session.frameRate));
+  function listPendingReports(cameraId: string): PendingReport[] {
+    return pendingReports.get(cameraId) ?? [];
   }
 
   async function flushReports(cameraId: string): Promise<void> {
-    const pending = pendingReports.get(cameraId);
-    if (pending === undefined || isStopped) return;
+    if (isStopped) return;
+    let reports: PendingReport[] = [];
     try {
-      await commit((sql) => writeReport(sql, cameraId, pending));
+      await commit((sql) => {
+        reports = listPendingReports(cameraId);
+        return writeReports(sql, cameraClocks, reports);
+      });
     } catch (error) {
       if (!hasErrorCode(error, 'sessionNotFound')) {
         setTimeout(() => flushReports(cameraId), RETRY_DELAY_MS);
         return;
       }
     }
-    const latest = pendingReports.get(cameraId);
-    pendingReports.delete(cameraId);
-    if (latest !== undefined && latest !== pending) submitReport(cameraId, latest.report, latest.sinceMs);
+    const laterReports = listPendingReports(cameraId).slice(reports.length);
+    pendingReports.set(cameraId, laterReports);
+    if (laterReports.length > 0) await flushReports(cameraId);
   }
 
   function findActiveCamera(cameraId: string): { session: Session; camera: Camera } | null {
@@ -90,18 +66,18 @@ export function createLiveSyncService(context: ServiceContext): LiveSyncService 
     if (active === null) return false;
     const { source } = active.camera;
     if (report.status !== 'locked') return !needsLossSource(source, report.status);
-    if (!isRefinement(source, report.input, report.reference, active.session.frameRate)) return false;
+    if (!isRefinement(source, report.input, report.reference, report.frameRate)) return false;
     cameraClocks.setRefinement(source, report.reference);
     return true;
   }
 
-  /** One write per camera is in flight at a time, and a newer report replaces one that is waiting. */
-  function submitReport(cameraId: string, report: SignalReport, reportedMs = clock.getNowMs()): void {
-    const pending = pendingReports.get(cameraId);
-    if (pending === undefined && absorbReport(cameraId, report)) return;
-    const sinceMs = pending?.report.status === report.status ? pending.sinceMs : reportedMs;
-    pendingReports.set(cameraId, { report, sinceMs });
-    if (pending === undefined) void flushReports(cameraId);
+  /** Reports wait in order, because a tap that is stored late needs the clock of its own time. */
+  function submitReport(cameraId: string, report: SignalReport): void {
+    const reports = listPendingReports(cameraId);
+    const lastReport = reports.at(-1)?.report;
+    if (lastReport ? isRepeatedReport(lastReport, report) : absorbReport(cameraId, report)) return;
+    pendingReports.set(cameraId, [...reports, { report, identity: createSourceIdentity(context, cameraId) }]);
+    if (lastReport === undefined) void flushReports(cameraId);
   }
 
   function reportLoss(cameraId: string, status: LossStatus): void {
@@ -110,7 +86,8 @@ export function createLiveSyncService(context: ServiceContext): LiveSyncService 
 
   function releaseLocks(session: Session | null): void {
     for (const camera of session?.cameras ?? []) {
-      if (camera.source.status === 'locked') reportLoss(camera.id, 'free-running');
+      const { status } = listPendingReports(camera.id).at(-1)?.report ?? camera.source;
+      if (status === 'locked') reportLoss(camera.id, 'free-running');
     }
   }
 
@@ -118,14 +95,13 @@ export function createLiveSyncService(context: ServiceContext): LiveSyncService 
     reportLoss,
 
     reportLock(cameraId, reference) {
-      const input = findActiveCamera(cameraId)?.camera.input;
-      if (input) submitReport(cameraId, { status: 'locked', input, reference });
+      const active = findActiveCamera(cameraId);
+      if (!active?.camera.input) return;
+      const { frameRate } = active.session;
+      submitReport(cameraId, { status: 'locked', input: active.camera.input, reference, frameRate });
     },
 
-    async writePendingReport(sql, cameraId) {
-      const pending = pendingReports.get(cameraId);
-      if (pending !== undefined) await writeReport(sql, cameraId, pending);
-    },
+    writePendingReports: (sql, cameraId) => writeReports(sql, cameraClocks, listPendingReports(cameraId)),
 
     start() {
       // A lock that was stored before a kill is over.

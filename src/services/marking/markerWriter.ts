@@ -55,7 +55,7 @@ export function createMarkerWriter(
   async function createMarker(sql: Sql, session: Session, tap: Tap): Promise<Marker> {
     const positions: MarkerPosition[] = [];
     for (const camera of getTargetCameras(session, tap.cameraTarget)) {
-      await liveSync.writePendingReport(sql, camera.id);
+      await liveSync.writePendingReports(sql, camera.id);
       const source = await getSourceAt(sql, camera.id, tap.monotonicMs);
       positions.push({
         cameraId: camera.id,
