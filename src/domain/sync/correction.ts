@@ -12,7 +12,7 @@ export interface SourceShift {
 export interface CorrectionPlan {
   /** The camera's newest source, which corrected markers are aligned with. */
   targetSource: StoredSource;
-  /** How far the camera is ahead of the clock that the calibration replaced. */
+  /** How far the camera is ahead of the markers' clock or, without markers, of the clock that was replaced. */
   differenceFrames: number;
   /** The markers that the shifts move, soft-deleted ones aside. */
   markerCount: number;
@@ -58,7 +58,7 @@ export function planCorrection(
 
   return {
     targetSource,
-    differenceFrames: getClockDifference(replacedSource, newClock, frameRate),
+    differenceFrames: getClockDifference(lastSource ?? replacedSource, newClock, frameRate),
     markerCount: shifts
       .filter((shift) => shift.deltaFrames !== 0)
       .reduce((total, shift) => total + countMarkers(shift.source), 0),

@@ -100,6 +100,13 @@ it('reaches past a calibration that was retaken before any marker', async () => 
   expect(await session.describeMarkers()).toEqual(['OK A 14:00:00:00']);
 });
 
+it('reports the difference that the markers would move by, after a retaken calibration', async () => {
+  const { session, correction, cameraId } = await launchWithMarker();
+  await session.setClock('09:01:10:00');
+  await session.setClock('09:01:10:01');
+  expect(await correction.findOffer(cameraId)).toMatchObject({ differenceFrames: 1501, markerCount: 1 });
+});
+
 it('corrects corrected markers again', async () => {
   const { session, correction, cameraId } = await launchWithMarker();
   for (const timecodeText of ['04:00:10:00', '14:00:10:00']) {
