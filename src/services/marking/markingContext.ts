@@ -4,7 +4,10 @@ import { findMarkingContextAt, insertMarkingContext } from '../../storage/markin
 import { listOpenedAndRecordingSessions } from '../../storage/sessionRepository';
 import { getSettings } from '../../storage/settingsRepository';
 
-/** Call it last in each transaction that can change the active session, its target or the reaction time. */
+/**
+ * Call it last in each transaction that can change the active session, its target or the reaction time.
+ * Read `nowMs` inside the transaction, so that contexts are valid in the order in which they are stored.
+ */
 export async function recordMarkingContext(sql: Sql, nowMs: number): Promise<void> {
   const activeSession = findActiveSession(await listOpenedAndRecordingSessions(sql));
   const context = {

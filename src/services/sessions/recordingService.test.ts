@@ -45,3 +45,20 @@ it('lets the screen sleep when the recording session is deleted', async () => {
 
   expect(app.adapters.keepAwake.isKeptAwake()).toBe(false);
 });
+
+it('sends watch taps to a session whose recording was queued behind a slow write', async () => {
+  const app = await launchTestApp();
+  const recordingSession = await createTestSession(app);
+  const otherSession = await createTestSession(app, { cameraMode: 'dual' });
+  app.adapters.database.setStatementListener(() => app.adapters.clock.sleepDevice(1));
+  await Promise.all([
+    app.services.sessions.setCameraTarget(otherSession.sessionId, 'B'),
+    app.services.recording.startRecording(recordingSession.sessionId),
+  ]);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  app.adapters.watch.tapButton('OK');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await recordingSession.describeMarkers()).toHaveLength(1);
+});

@@ -42,7 +42,7 @@ export function createRecordingService(
         if (otherSession !== undefined) await stopSession(sql, otherSession, startMs);
         await markSessionOpened(sql, sessionId);
         await saveSession(sql, { ...session, recordingSinceMs: startMs });
-        await recordMarkingContext(sql, startMs);
+        await recordMarkingContext(sql, clock.getNowMs());
       });
     },
 
@@ -52,7 +52,7 @@ export function createRecordingService(
         const session = await getSession(sql, sessionId);
         if (!isRecording(session)) return;
         await stopSession(sql, session, stopMs);
-        await recordMarkingContext(sql, stopMs);
+        await recordMarkingContext(sql, clock.getNowMs());
       });
     },
   };
