@@ -42,7 +42,12 @@ export async function createServiceContext(adapters: ServiceAdapters): Promise<S
       await saveClockAnchor(sql, clock.createAnchor());
       return { result: workResult, liveSessions: await readLiveSessions(sql) };
     });
-    stores.session.setState((state) => ({ ...liveSessions, revision: state.revision + 1 }));
+    try {
+      stores.session.setState((state) => ({ ...liveSessions, revision: state.revision + 1 }));
+    } catch (error) {
+      // Listeners call native adapters. A rejection here would make the caller repeat a committed write.
+      console.error('A session store listener threw after a commit', error);
+    }
     return result;
   };
 

@@ -242,6 +242,16 @@ describe('a failed write', () => {
     expect(await session.describeMarkers()).toEqual(['RANGE A 09:00:00:00 09:00:01:00']);
   });
 
+  it('leaves the undo with a later tap when it is retried', async () => {
+    const { app, session } = await launchSession();
+    await tapOnFullDisk(app, session, 'OK');
+    const laterAction = await session.tapButton('NG');
+
+    await app.services.marking.retryFailedTaps();
+
+    expect(app.services.marking.store.getState().lastAction).toBe(laterAction);
+  });
+
   it('is dropped with its session', async () => {
     const { app, session } = await launchSession();
     await tapOnFullDisk(app, session, 'OK');

@@ -53,6 +53,7 @@ export function createMarkingService(context: ServiceContext, markerWriter: Mark
   const store = createMarkingStore();
   let retryTimer: ReturnType<typeof setInterval> | undefined;
   let runningRetry: Promise<void> | null = null;
+  let lastTapId: string | null = null;
 
   function playHaptic(pattern: HapticPattern): void {
     if (stores.settings.getState().isHapticsEnabled) adapters.haptics.playPattern(pattern);
@@ -70,7 +71,8 @@ export function createMarkingService(context: ServiceContext, markerWriter: Mark
   async function commitTap(tap: Tap): Promise<MarkingAction> {
     const outcome = await commit((sql) => writeTap(sql, tap));
     const action = { ...outcome, tapId: tap.id, committedMs: clock.getNowMs() };
-    store.setState({ lastAction: action });
+    // A retried tap must not take the undo from a later one.
+    if (tap.id === lastTapId) store.setState({ lastAction: action });
     return action;
   }
 
@@ -112,15 +114,13 @@ export function createMarkingService(context: ServiceContext, markerWriter: Mark
         reactionTimeMs: stores.settings.getState().reactionTimeSeconds * 1000,
         origin: adapters.device.formFactor,
       };
-      try {
-        const action = await commitTap(tap);
-        playHaptic(getHapticPattern(action));
-        return action;
-      } catch (error) {
+      lastTapId = tap.id;
+      const action = await commitTap(tap).catch((error: unknown) => {
         store.setState((state) => ({ lastAction: null, failedTaps: [...state.failedTaps, { tap, error }] }));
-        playHaptic('failure');
         return null;
-      }
+      });
+      playHaptic(action === null ? 'failure' : getHapticPattern(action));
+      return action;
     },
 
     async undoAction(action) {
