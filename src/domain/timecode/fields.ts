@@ -1,6 +1,7 @@
+// `| 0` truncates a quotient. Without a JIT compiler, as in Hermes, it is much cheaper than `Math.floor`.
 import { AppError } from '../errors';
 import { wrapFrames } from './frameMath';
-import { getFrameRateSpec, type FrameRate } from './frameRates';
+import { getFrameRateSpec, type FrameRate, type FrameRateSpec } from './frameRates';
 
 /** The four numbers of a timecode label. */
 export interface TimecodeFields {
@@ -11,18 +12,9 @@ export interface TimecodeFields {
 }
 
 const FIELD_NAMES = ['hours', 'minutes', 'seconds', 'frames'] as const;
-
-function getFieldLimits(frameRate: FrameRate): TimecodeFields {
-  return { hours: 23, minutes: 59, seconds: 59, frames: getFrameRateSpec(frameRate).nominalRate - 1 };
-}
-
-function findFieldOutOfRange(fields: TimecodeFields, frameRate: FrameRate): keyof TimecodeFields | null {
-  const limits = getFieldLimits(frameRate);
-  for (const name of FIELD_NAMES) {
-    if (!(fields[name] >= 0 && fields[name] <= limits[name])) return name;
-  }
-  return null;
-}
+const MAX_HOURS = 23;
+const MAX_MINUTES = 59;
+const MAX_SECONDS = 59;
 
 /** Whether drop-frame counting skips this label. */
 export function isDroppedLabel(fields: TimecodeFields, frameRate: FrameRate): boolean {
@@ -31,54 +23,62 @@ export function isDroppedLabel(fields: TimecodeFields, frameRate: FrameRate): bo
 }
 
 export function isValidLabel(fields: TimecodeFields, frameRate: FrameRate): boolean {
-  return findFieldOutOfRange(fields, frameRate) === null && !isDroppedLabel(fields, frameRate);
+  const { hours, minutes, seconds, frames } = fields;
+  if (hours < 0 || minutes < 0 || seconds < 0 || frames < 0) return false;
+  const isTimeInRange = hours <= MAX_HOURS && minutes <= MAX_MINUTES && seconds <= MAX_SECONDS;
+  if (!(isTimeInRange && frames < getFrameRateSpec(frameRate).nominalRate)) return false;
+  // Only the first second of a minute has dropped labels.
+  return seconds > 0 || !isDroppedLabel(fields, frameRate);
 }
 
 /** Throws an `AppError` that names the first field outside its range. */
 export function assertFieldsInRange(fields: TimecodeFields, frameRate: FrameRate): void {
-  const name = findFieldOutOfRange(fields, frameRate);
-  if (name === null) return;
-  const value = fields[name];
-  const limit = getFieldLimits(frameRate)[name];
-  throw new AppError(`${name}OutOfRange`, `${name} is ${value}; the limit at ${frameRate} is ${limit}`, {
-    value,
-    limit,
-  });
+  const maxFrames = getFrameRateSpec(frameRate).nominalRate - 1;
+  const limits = { hours: MAX_HOURS, minutes: MAX_MINUTES, seconds: MAX_SECONDS, frames: maxFrames };
+  for (const name of FIELD_NAMES) {
+    const value = fields[name];
+    const limit = limits[name];
+    if (value >= 0 && value <= limit) continue;
+    throw new AppError(`${name}OutOfRange`, `${name} is ${value}; the limit at ${frameRate} is ${limit}`, {
+      value,
+      limit,
+    });
+  }
 }
 
 /** Applies the label formula. It does not validate `fields`. */
 export function convertFieldsToFrames(fields: TimecodeFields, frameRate: FrameRate): number {
   const { nominalRate, droppedLabelsPerMinute } = getFrameRateSpec(frameRate);
   const totalMinutes = fields.hours * 60 + fields.minutes;
-  const droppedLabelCount = droppedLabelsPerMinute * (totalMinutes - Math.floor(totalMinutes / 10));
-  return (totalMinutes * 60 + fields.seconds) * nominalRate + fields.frames - droppedLabelCount;
+  const labelIndex = (totalMinutes * 60 + fields.seconds) * nominalRate + fields.frames;
+  if (droppedLabelsPerMinute === 0) return labelIndex;
+  return labelIndex - droppedLabelsPerMinute * (totalMinutes - ((totalMinutes / 10) | 0));
 }
 
 /** Returns how many labels drop-frame counting has skipped before `frameCount`. */
-function countDroppedLabels(frameCount: number, frameRate: FrameRate): number {
-  const { nominalRate, droppedLabelsPerMinute } = getFrameRateSpec(frameRate);
-  if (droppedLabelsPerMinute === 0) return 0;
+function countDroppedLabels(frameCount: number, spec: FrameRateSpec): number {
+  const { nominalRate, droppedLabelsPerMinute } = spec;
   // A ten-minute block is one full minute followed by nine short minutes.
   const framesPerShortMinute = nominalRate * 60 - droppedLabelsPerMinute;
   const framesPerBlock = framesPerShortMinute * 10 + droppedLabelsPerMinute;
-  const blockCount = Math.floor(frameCount / framesPerBlock);
-  const framesInBlock = frameCount % framesPerBlock;
-  const shortMinuteCount = Math.floor(
-    Math.max(0, framesInBlock - droppedLabelsPerMinute) / framesPerShortMinute,
-  );
+  const blockCount = (frameCount / framesPerBlock) | 0;
+  // The dividend is negative in the first frames of a block, where truncation also gives 0.
+  const shortMinuteCount =
+    (((frameCount % framesPerBlock) - droppedLabelsPerMinute) / framesPerShortMinute) | 0;
   return droppedLabelsPerMinute * (blockCount * 9 + shortMinuteCount);
 }
 
 /** Returns the label of `frameCount`, wrapped at 24 h. */
 export function convertFramesToFields(frameCount: number, frameRate: FrameRate): TimecodeFields {
-  const { nominalRate } = getFrameRateSpec(frameRate);
-  const wrappedFrames = wrapFrames(Math.floor(frameCount), frameRate);
-  const labelIndex = wrappedFrames + countDroppedLabels(wrappedFrames, frameRate);
-  const totalSeconds = Math.floor(labelIndex / nominalRate);
+  const spec = getFrameRateSpec(frameRate);
+  const isWithinDay = frameCount >= 0 && frameCount < spec.framesPerDay;
+  let labelIndex = (isWithinDay ? frameCount : wrapFrames(Math.floor(frameCount), frameRate)) | 0;
+  if (spec.droppedLabelsPerMinute > 0) labelIndex += countDroppedLabels(labelIndex, spec);
+  const totalSeconds = (labelIndex / spec.nominalRate) | 0;
   return {
-    hours: Math.floor(totalSeconds / 3600),
-    minutes: Math.floor(totalSeconds / 60) % 60,
+    hours: (totalSeconds / 3600) | 0,
+    minutes: ((totalSeconds / 60) | 0) % 60,
     seconds: totalSeconds % 60,
-    frames: labelIndex % nominalRate,
+    frames: labelIndex % spec.nominalRate,
   };
 }

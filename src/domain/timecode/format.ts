@@ -3,6 +3,7 @@ import { isDropFrame, type FrameRate } from './frameRates';
 
 /** '00' to '99'. The clock formats on every frame, and a lookup is faster than `padStart`. */
 const TWO_DIGITS = Array.from({ length: 100 }, (_, value) => String(value).padStart(2, '0'));
+const TWO_DIGITS_AND_COLON = TWO_DIGITS.map((digits) => `${digits}:`);
 
 export function getFramesSeparator(frameRate: FrameRate): ':' | ';' {
   return isDropFrame(frameRate) ? ';' : ':';
@@ -10,7 +11,7 @@ export function getFramesSeparator(frameRate: FrameRate): ':' | ';' {
 
 export function formatFields(fields: TimecodeFields, framesSeparator: ':' | ';'): string {
   const { hours, minutes, seconds, frames } = fields;
-  return `${TWO_DIGITS[hours]}:${TWO_DIGITS[minutes]}:${TWO_DIGITS[seconds]}${framesSeparator}${TWO_DIGITS[frames]}`;
+  return `${TWO_DIGITS_AND_COLON[hours]}${TWO_DIGITS_AND_COLON[minutes]}${TWO_DIGITS[seconds]}${framesSeparator}${TWO_DIGITS[frames]}`;
 }
 
 /** Returns `hh:mm:ss:ff`, or `hh:mm:ss;ff` at a drop-frame rate. Wraps at 24 h. */

@@ -1,44 +1,53 @@
 import { AppError } from '../errors';
-import { assertFieldsInRange, convertFieldsToFrames, isDroppedLabel, type TimecodeFields } from './fields';
+import { assertFieldsInRange, convertFieldsToFrames, isValidLabel, type TimecodeFields } from './fields';
 import { getFrameRateSpec, type FrameRate } from './frameRates';
 
+const CANONICAL_PATTERN = /^\d\d:\d\d:\d\d[:;]\d\d$/;
 const SEPARATED_PATTERN = /^(\d\d?)[:;.\s]+(\d\d)[:;.\s]+(\d\d)[:;.\s]+(\d\d)$/;
 const UNSEPARATED_PATTERN = /^(\d\d?)(\d\d)(\d\d)(\d\d)$/;
 /** Plus, hyphen-minus, minus sign and en dash, which text editors substitute for a hyphen. */
 const SIGN_PATTERN = /^[+\-−–]/;
+/** What the character codes of '00' add up to, as tens and ones. */
+const TWO_ZEROS_CODE = '0'.charCodeAt(0) * 11;
 
 /** Converts full-width digits and punctuation to ASCII, and trims. */
 function normalizeInput(text: string): string {
   return text.normalize('NFKC').trim();
 }
 
-/** Reads the four fields of `timecodeText` without checking their ranges. */
-export function parseFields(timecodeText: string): TimecodeFields {
+/** Returns `timecodeText`, in any form that people type, as `hh:mm:ss:ff`. */
+function convertToCanonicalText(timecodeText: string): string {
   const normalizedText = normalizeInput(timecodeText);
   const match = SEPARATED_PATTERN.exec(normalizedText) ?? UNSEPARATED_PATTERN.exec(normalizedText);
   if (match === null) {
     throw new AppError('timecodeFormat', `timecodeText "${timecodeText}" is not hh:mm:ss:ff`);
   }
+  return match.slice(1).join(':').padStart('hh:mm:ss:ff'.length, '0');
+}
+
+/** Reads the four fields of `timecodeText` without checking their ranges. */
+export function parseFields(timecodeText: string): TimecodeFields {
+  // An export parses every marker, and those texts need no Unicode normalization.
+  const text = CANONICAL_PATTERN.test(timecodeText) ? timecodeText : convertToCanonicalText(timecodeText);
   return {
-    hours: Number(match[1]),
-    minutes: Number(match[2]),
-    seconds: Number(match[3]),
-    frames: Number(match[4]),
+    hours: text.charCodeAt(0) * 10 + text.charCodeAt(1) - TWO_ZEROS_CODE,
+    minutes: text.charCodeAt(3) * 10 + text.charCodeAt(4) - TWO_ZEROS_CODE,
+    seconds: text.charCodeAt(6) * 10 + text.charCodeAt(7) - TWO_ZEROS_CODE,
+    frames: text.charCodeAt(9) * 10 + text.charCodeAt(10) - TWO_ZEROS_CODE,
   };
 }
 
 /** Returns the frame count of a label. `frameRate` decides drop-frame, not the separator. */
 export function parseTimecode(timecodeText: string, frameRate: FrameRate): number {
   const fields = parseFields(timecodeText);
+  if (isValidLabel(fields, frameRate)) return convertFieldsToFrames(fields, frameRate);
+
   assertFieldsInRange(fields, frameRate);
-  if (isDroppedLabel(fields, frameRate)) {
-    const limit = getFrameRateSpec(frameRate).droppedLabelsPerMinute;
-    throw new AppError('droppedLabel', `${frameRate} skips the label "${timecodeText}"`, {
-      value: fields.frames,
-      limit,
-    });
-  }
-  return convertFieldsToFrames(fields, frameRate);
+  const limit = getFrameRateSpec(frameRate).droppedLabelsPerMinute;
+  throw new AppError('droppedLabel', `${frameRate} skips the label "${timecodeText}"`, {
+    value: fields.frames,
+    limit,
+  });
 }
 
 /** Separates the optional leading sign of `offsetText` from its magnitude. */
