@@ -77,3 +77,23 @@ it('accepts timecode again when the camera switches back', () => {
   camera.runFrom('00:00:00:00', 5000);
   expect(camera.runFrom('14:00:00:00', 2000)).toEqual([false]);
 });
+
+it('detects a clip counter on reconnecting the next morning', () => {
+  const camera = createCamera();
+  camera.runFrom('18:00:00:00', 2000);
+  camera.skipTime(14 * 3_600_000);
+  expect(camera.runFrom('00:00:30:00', 2000)).toEqual([true]);
+});
+
+it('detects a take that starts after the counter has stood at zero', () => {
+  const camera = createCamera();
+  camera.stopAt('00:00:00:00', 60_000);
+  expect(camera.runFrom('00:00:00:02', 2000)).toEqual([true]);
+});
+
+it('accepts timecode after the clip counter has stood still for hours', () => {
+  const camera = createCamera();
+  camera.stopAt('00:00:42:10', 1000);
+  camera.skipTime(2 * 3_600_000);
+  expect(camera.runFrom('01:30:00:00', 2000)).toEqual([false]);
+});

@@ -1,13 +1,13 @@
-import { convertFramesToMs, getShortestDifference, type FrameRate } from '../timecode';
+import { convertFramesToMs, convertMsToFrames, getShortestDifference, type FrameRate } from '../timecode';
 import type { TimecodeSample } from './types';
 
 /** Running timecode changes well within this time. */
 const STANDSTILL_THRESHOLD_MS = 500;
-/** How far a value can advance beyond the elapsed time, through delay, and still be the same count. */
+/** How far a value can be from its expected position, through delay, and still be the same count. */
 const CONTINUITY_TOLERANCE_MS = 2000;
 /** A first value below this is more likely a take in progress than timecode just after midnight. */
 const FIRST_VALUE_THRESHOLD_MS = 600_000;
-/** A value that falls to below this is a clip length: a new clip, or the display switched during one. */
+/** A value that jumps to below this can be a clip length: a new clip, or the display switched during one. */
 const MAX_CLIP_LENGTH_MS = 3_600_000;
 
 export interface ClipCounterDetector {
@@ -25,11 +25,14 @@ export function createClipCounterDetector(frameRate: FrameRate): ClipCounterDete
     const positionMs = convertFramesToMs(sample.positionFrames, frameRate);
     if (lastChange === null) return positionMs < FIRST_VALUE_THRESHOLD_MS;
 
-    const advanceFrames = getShortestDifference(lastChange.positionFrames, sample.positionFrames, frameRate);
-    const maxAdvanceMs = sample.receivedMs - lastChange.receivedMs + CONTINUITY_TOLERANCE_MS;
-    const isContinuous = advanceFrames > 0 && convertFramesToMs(advanceFrames, frameRate) <= maxAdvanceMs;
-    if (isContinuous) return isCountingClip;
-    return sample.positionFrames < lastChange.positionFrames && positionMs < MAX_CLIP_LENGTH_MS;
+    const elapsedMs = sample.receivedMs - lastChange.receivedMs;
+    const expectedFrames = lastChange.positionFrames + convertMsToFrames(elapsedMs, frameRate);
+    const errorFrames = getShortestDifference(expectedFrames, sample.positionFrames, frameRate);
+    if (Math.abs(convertFramesToMs(errorFrames, frameRate)) <= CONTINUITY_TOLERANCE_MS) return isCountingClip;
+
+    const hasDecreased = sample.positionFrames < lastChange.positionFrames;
+    const fitsNewClip = positionMs <= elapsedMs + CONTINUITY_TOLERANCE_MS;
+    return (hasDecreased || fitsNewClip) && positionMs < MAX_CLIP_LENGTH_MS;
   }
 
   function addSample(sample: TimecodeSample): boolean {
