@@ -59,6 +59,18 @@ describe('estimateOffset', () => {
     expect(estimateOffset(samples, 5 * HOUR_MS + 1000)).toBe(4640);
   });
 
+  it('ignores a tighter sample from before a step of the offset', () => {
+    const samples = [createSample(0, 5000, 20), createSample(120_000, 7000, 40)];
+
+    expect(estimateOffset(samples, 121_000)).toBe(7000);
+  });
+
+  it('does not interpolate across a step of the offset', () => {
+    const samples = [createSample(0, 5000), createSample(600_000, 7000)];
+
+    expect(estimateOffset(samples, 150_000)).toBe(5000);
+  });
+
   it('returns null without samples', () => {
     expect(estimateOffset([], 0)).toBeNull();
   });

@@ -3,6 +3,8 @@ import type { WatchTime } from './protocol';
 export const ROUND_TRIP_COUNT = 5;
 /** Two quartz clocks that are each within 25 ppm. */
 const MAX_DRIFT_RATIO = 50e-6;
+/** No quartz clock drifts this fast, so an offset that changes faster has stepped. */
+const STEP_THRESHOLD_RATIO = 200e-6;
 
 /** A ping, timed on the phone's monotonic clock, and the watch's reading in its reply. */
 export interface RoundTrip {
@@ -38,10 +40,30 @@ export function createOffsetSample(roundTrips: RoundTrip[]): OffsetSample | null
   };
 }
 
+function getDistanceMs(sample: OffsetSample, continuousMs: number): number {
+  return Math.abs(sample.watchTime.continuousMs - continuousMs);
+}
+
+/**
+ * The phone's monotonic time is estimated from its wall clock after a reboot, so the offset can step there.
+ * Returns the samples that no step separates from the one nearest to `continuousMs`.
+ */
+function selectConsistentSamples(samples: OffsetSample[], continuousMs: number): OffsetSample[] {
+  const [nearest] = [...samples].sort(
+    (first, second) => getDistanceMs(first, continuousMs) - getDistanceMs(second, continuousMs),
+  );
+  if (nearest === undefined) return [];
+  return samples.filter((sample) => {
+    const maxDriftMs = STEP_THRESHOLD_RATIO * getDistanceMs(sample, nearest.watchTime.continuousMs);
+    const toleranceMs = sample.uncertaintyMs + nearest.uncertaintyMs + maxDriftMs;
+    return Math.abs(sample.offsetMs - nearest.offsetMs) <= toleranceMs;
+  });
+}
+
 /** Returns the sample with the smallest worst-case error at `continuousMs`, drift included. */
 function findBestSample(samples: OffsetSample[], continuousMs: number): OffsetSample | undefined {
   const getMaxErrorMs = (sample: OffsetSample): number =>
-    sample.uncertaintyMs + MAX_DRIFT_RATIO * Math.abs(sample.watchTime.continuousMs - continuousMs);
+    sample.uncertaintyMs + MAX_DRIFT_RATIO * getDistanceMs(sample, continuousMs);
   return [...samples].sort((first, second) => getMaxErrorMs(first) - getMaxErrorMs(second))[0];
 }
 
@@ -50,8 +72,9 @@ function findBestSample(samples: OffsetSample[], continuousMs: number): OffsetSa
  * or null when `samples` is empty. All of `samples` must belong to the boot of `continuousMs`.
  */
 export function estimateOffset(samples: OffsetSample[], continuousMs: number): number | null {
-  const earlierSamples = samples.filter((sample) => sample.watchTime.continuousMs <= continuousMs);
-  const laterSamples = samples.filter((sample) => sample.watchTime.continuousMs > continuousMs);
+  const usableSamples = selectConsistentSamples(samples, continuousMs);
+  const earlierSamples = usableSamples.filter((sample) => sample.watchTime.continuousMs <= continuousMs);
+  const laterSamples = usableSamples.filter((sample) => sample.watchTime.continuousMs > continuousMs);
   const before = findBestSample(earlierSamples, continuousMs);
   const after = findBestSample(laterSamples, continuousMs);
   if (!before || !after) return (before ?? after)?.offsetMs ?? null;

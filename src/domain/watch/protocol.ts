@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { WatchState } from './state';
 
 /** targets/watch/Messages.swift declares the same version and messages. */
-export const WATCH_PROTOCOL_VERSION = 1;
+const WATCH_PROTOCOL_VERSION = 1;
 
 const idSchema = z.string().min(1).max(64);
 
