@@ -6,6 +6,7 @@ import {
   type FrameRate,
   type TimecodeFields,
 } from '../timecode';
+import { findLabelAbove, getLabelRank } from './labels';
 import { DIGIT_BY_LOOKALIKE, TIMECODE_LAYOUTS } from './layouts';
 
 export interface TimecodeCandidates {
@@ -21,10 +22,8 @@ interface TimecodeMatch {
   labelRank: number;
 }
 
-const TIMECODE_LABEL_PATTERN = /(?:\b(?:[LV]?TC[GR\d]?|T\/C|TIME ?CODE)|タイムコード)[:\s]*$/i;
-/** User bits, durations and remaining time have the same layout as the timecode. */
-const OTHER_VALUE_LABEL_PATTERN =
-  /\b(?:U-?B(?:G|R|ITS?)?|USER ?BITS?|DUR(?:ATION)?|REM(?:AIN)?|CLIP)[:.\s]*$/i;
+/** The character between two whole timecodes, as in `10:00:00:00-10:00:05:00`. */
+const LIST_SEPARATOR_PATTERN = /(?<=(?:\d\d[:;.]){3}\d\d)[,/-](?=(?:\d\d[:;.]){3}\d\d)/g;
 
 /** Splits into trimmed lines with ASCII digits, spaces and colons. */
 function splitNormalizedLines(recognizedText: string): string[] {
@@ -32,16 +31,12 @@ function splitNormalizedLines(recognizedText: string): string[] {
     .normalize('NFKC')
     .replace(/[∶꞉]/g, ':')
     .replace(/\t/g, '  ')
+    .replace(LIST_SEPARATOR_PATTERN, '  ')
     .split(/[\r\n]+/)
     .map((line) => line.trim());
 }
 
-function getLabelRank(precedingText: string): number {
-  if (TIMECODE_LABEL_PATTERN.test(precedingText)) return 0;
-  return OTHER_VALUE_LABEL_PATTERN.test(precedingText) ? 2 : 1;
-}
-
-function findLineMatches(line: string, layout: RegExp): TimecodeMatch[] {
+function findLineMatches(line: string, labelAbove: string, layout: RegExp): TimecodeMatch[] {
   return [...line.matchAll(layout)]
     .filter(([matchedText]) => /[\d:]/.test(matchedText))
     .map((match) => {
@@ -50,7 +45,7 @@ function findLineMatches(line: string, layout: RegExp): TimecodeMatch[] {
       return {
         fields: parseFields(digits),
         framesSeparator: match[0].includes(';') ? ';' : ':',
-        labelRank: getLabelRank(line.slice(0, match.index)),
+        labelRank: getLabelRank(line.slice(0, match.index) || labelAbove),
       };
     });
 }
@@ -60,7 +55,7 @@ export function findTimecodeCandidates(recognizedText: string, frameRate: FrameR
   const lines = splitNormalizedLines(recognizedText);
   const matches = TIMECODE_LAYOUTS.flatMap((layout) =>
     lines
-      .flatMap((line) => findLineMatches(line, layout))
+      .flatMap((line, lineIndex) => findLineMatches(line, findLabelAbove(lines, lineIndex), layout))
       .sort((first, second) => first.labelRank - second.labelRank),
   );
 

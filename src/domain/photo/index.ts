@@ -1,2 +1,2 @@
 export { findTimecodeCandidates, type TimecodeCandidates } from './candidates';
-export { getExposureDelayMs, type CaptureCall } from './exposureTime';
+export { getExposureDelayMs } from './exposureTime';

@@ -5,11 +5,16 @@ export const DIGIT_BY_LOOKALIKE: Record<string, string> = {
   D: '0',
   Q: '0',
   Ø: '0',
+  '\u039f': '0', // Greek capital omicron
+  '\u041e': '0', // Cyrillic capital O
   I: '1',
+  i: '1',
   l: '1',
   '|': '1',
   Z: '2',
+  z: '2',
   S: '5',
+  s: '5',
   B: '8',
 };
 
@@ -23,7 +28,8 @@ const SPACES = ' +';
 
 /** No digit precedes, directly or through a separator. The digit of a label such as `TC1:` may. */
 const NUMBER_START = String.raw`(?<!\d)(?<!(?<![A-Za-z])\d[:;.,/-])`;
-const NUMBER_END = String.raw`(?![:;.,/]?\d)`;
+/** No digit follows, directly or through a separator. A rate (`/25`) may, and a date (`/01/27`) may not. */
+const NUMBER_END = String.raw`(?![:;.,]?\d)(?!/\d+/)`;
 /** A lookalike that continues a word is a letter. */
 const LENIENT_START = `${NUMBER_START}(?!(?<=[A-Za-z])${LOOKALIKE})`;
 const LENIENT_END = String.raw`${NUMBER_END}(?!-\d)(?!(?<=${LOOKALIKE})[A-Za-z])`;
@@ -31,6 +37,12 @@ const LENIENT_END = String.raw`${NUMBER_END}(?!-\d)(?!(?<=${LOOKALIKE})[A-Za-z])
 /** A fifth two-digit group makes it unknown which four are the timecode. A frame rate is no such group. */
 const NO_GROUP_BEFORE = String.raw`(?<!(?:^| )\d\d )`;
 const NO_GROUP_AFTER = String.raw`(?! \d\d(?: (?!fps|FPS)|$))`;
+const NO_PADDED_FIELD_AFTER = String.raw`(?! [:;] ?\d)`;
+
+/** After a time of day, a word (`SD`), a frame rate or a battery level is not a frames field. */
+const NO_WORD_OR_QUANTITY = `(?<! ${LOOKALIKE}{2})(?! ?(?:fps|FPS|%))`;
+const NO_YEAR_AT_END = String.raw`(?<!(?:19|20)\d\d)`;
+const AFTER_TIMECODE_LABEL = String.raw`(?<=\b[LV]?TC[GR]?[: ]*)`;
 
 function createLayout(field: string, separators: string[], before: string, after: string): RegExp {
   const body = field + separators.map((separator) => separator + field).join('');
@@ -43,7 +55,7 @@ function createLenientLayout(separators: string[], before = '', after = ''): Reg
 
 /**
  * The ways in which one line of text shows a timecode, most trusted first. Each captures the four fields.
- * No layout fits a date (`2027.01.10`, `10.01.2027`, `20270110`) or a day followed by a time of day.
+ * No layout fits a date (`2027.01.10`, `10:01:2027`, `20270110`) or a day followed by a time of day.
  */
 export const TIMECODE_LAYOUTS: RegExp[] = [
   // 10:00:00:00
@@ -54,7 +66,7 @@ export const TIMECODE_LAYOUTS: RegExp[] = [
   createLenientLayout(
     [' *[:;] *', PADDED_PUNCTUATION, PADDED_PUNCTUATION],
     String.raw`(?<!\d\d ?[:;] )`,
-    String.raw`(?! [:;] ?\d)`,
+    NO_PADDED_FIELD_AFTER,
   ),
   // 10. 00. 00. 00
   createLenientLayout(
@@ -64,13 +76,20 @@ export const TIMECODE_LAYOUTS: RegExp[] = [
   ),
   // 00 31 16 10 and 00 31 16.10, from a slate with gaps between its fields
   createLenientLayout([SPACES, SPACES, `(?:${SPACES}|${PUNCTUATION})`], NO_GROUP_BEFORE, NO_GROUP_AFTER),
-  // 020223.11
-  createLenientLayout(['', '', PUNCTUATION]),
+  // 020223.11 and 020223. 11
+  createLenientLayout(['', '', `${PUNCTUATION} ?`]),
   // 10:0000:00 and 10:00:0000, with one colon unread
   createLenientLayout([':', '', PUNCTUATION]),
-  createLenientLayout([':', ':', '']),
+  createLenientLayout([':', ':', ''], '', NO_YEAR_AT_END),
   // 10:00:00 12, only at the end of a line, because a time of day can precede any number
-  createLenientLayout([':', ':', SPACES], '', '$'),
-  // TC 10000000
-  createLenientLayout(['', '', ''], '(?<=TC[: ]*)'),
+  createLenientLayout([':', ':', SPACES], '', `${NO_WORD_OR_QUANTITY}$`),
+  // TC 10000000, TC 10:00 00:00 and TCO1:00:00:00: after the label, any separators can be unread
+  createLayout(
+    LENIENT_FIELD,
+    ['[:; ]*', '[:; ]*', '[:;. ]*'],
+    AFTER_TIMECODE_LABEL,
+    LENIENT_END + NO_PADDED_FIELD_AFTER + NO_WORD_OR_QUANTITY,
+  ),
+  // 1:02:03:04, unless a digit that may belong to the hours precedes it
+  new RegExp(String.raw`(?<=^|(?<!\d) )(\d):(\d\d):(\d\d)[:;.](\d\d)${NUMBER_END}`, 'g'),
 ];
