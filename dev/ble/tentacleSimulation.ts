@@ -1,9 +1,9 @@
 import {
-  convertSampleToReference,
   createMinimumDelayFilter,
   decodeTentacleServiceData,
   type TimecodeSample,
 } from '../../src/domain/ble';
+import { convertPositionToReference } from '../../src/domain/sync/signalPosition';
 import type { ClockReference } from '../../src/domain/sync/types';
 import { convertFramesToMs, parseTimecode } from '../../src/domain/timecode';
 import { createSeededRandom } from '../seededRandom';
@@ -72,7 +72,7 @@ export function simulateTentacleHour(seed: number, driftPpm: number): Simulation
   return {
     filteredErrorMs: measurePercentileErrorMs(samples, driftPpm, addSample),
     unfilteredErrorMs: measurePercentileErrorMs(samples, driftPpm, (sample) =>
-      convertSampleToReference(sample, FRAME_RATE),
+      convertPositionToReference(sample.positionFrames, sample.receivedMs, FRAME_RATE),
     ),
   };
 }

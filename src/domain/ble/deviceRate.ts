@@ -1,3 +1,4 @@
+import { scaleLabel } from '../sync/signalPosition';
 import {
   convertFieldsToFrames,
   getFrameRateSpec,
@@ -17,18 +18,15 @@ export function createDeviceRate(nominalRate: number, isFractional: boolean): De
   return NOMINAL_RATES.includes(nominalRate) ? { nominalRate, isFractional } : null;
 }
 
-/**
- * Converts a label counted at `deviceNominalRate` to fractional frames at `frameRate`. It keeps hours,
- * minutes and seconds, and scales the frames field. Returns null for an invalid label.
- */
+/** Converts a label counted at `deviceNominalRate` to fractional frames, or to null when it is invalid. */
 export function convertLabelToPosition(
   fields: TimecodeFields,
   deviceNominalRate: number,
   frameRate: FrameRate,
 ): number | null {
-  const scaledFrames = (fields.frames * getFrameRateSpec(frameRate).nominalRate) / deviceNominalRate;
-  if (!isValidLabel({ ...fields, frames: Math.floor(scaledFrames) }, frameRate)) return null;
-  return convertFieldsToFrames({ ...fields, frames: scaledFrames }, frameRate);
+  const label = scaleLabel(fields, deviceNominalRate, frameRate);
+  if (!isValidLabel({ ...label, frames: Math.floor(label.frames) }, frameRate)) return null;
+  return convertFieldsToFrames(label, frameRate);
 }
 
 /** `isDeviceDropFrame` is null for a device that has no drop-frame flag. */

@@ -1,6 +1,6 @@
 export { createClipCounterDetector } from './clipCounter';
 export { formatDeviceRate, isRateMismatch } from './deviceRate';
-export { convertSampleToReference, createMinimumDelayFilter } from './minimumDelayFilter';
+export { createMinimumDelayFilter } from './minimumDelayFilter';
 export { BLE_PROFILES, findProfileByAdvertisement, findProfileById } from './profiles';
 export { decodeTentacleServiceData } from './tentacle';
 export type {

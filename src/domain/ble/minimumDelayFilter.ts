@@ -1,3 +1,4 @@
+import { convertPositionToReference } from '../sync/signalPosition';
 import type { ClockReference } from '../sync/types';
 import { convertFramesToMs, getShortestDifference, type FrameRate } from '../timecode';
 import type { TimecodeSample } from './types';
@@ -17,13 +18,6 @@ const STEP_THRESHOLD_MS = 50;
 export interface MinimumDelayFilter {
   /** Returns the reference of `sample` with the window's minimum delay, or null when it is not accepted. */
   addSample(sample: TimecodeSample): ClockReference | null;
-}
-
-/** Returns the reference at which `sample` has no delay. */
-export function convertSampleToReference(sample: TimecodeSample, frameRate: FrameRate): ClockReference {
-  const refTimecodeFrames = Math.floor(sample.positionFrames);
-  const subFrameMs = convertFramesToMs(sample.positionFrames - refTimecodeFrames, frameRate);
-  return { refTimecodeFrames, refMonotonicMs: sample.receivedMs - subFrameMs };
 }
 
 /** The radio and the system only ever make a packet late, so the least-delayed one is the most accurate. */
@@ -80,7 +74,7 @@ export function createMinimumDelayFilter(frameRate: FrameRate): MinimumDelayFilt
     candidateSamples = [];
     discardSamplesBeforeStep(sample.receivedMs);
     const excessDelayMs = getRelativeDelayMs(sample, findLeastDelayed(windowSamples));
-    return convertSampleToReference({ ...sample, receivedMs: sample.receivedMs - excessDelayMs }, frameRate);
+    return convertPositionToReference(sample.positionFrames, sample.receivedMs - excessDelayMs, frameRate);
   }
 
   return { addSample };
