@@ -1,5 +1,6 @@
 import type { Billing, ProStatus } from '../src/adapters/billing/types';
 import type { Clock } from '../src/adapters/clock/types';
+import { waitForDelay } from './waitForDelay';
 
 export type StoreConnection = 'online' | 'slow' | 'unreachable';
 export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'refused';
@@ -39,13 +40,9 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   let expiresAt = Number(storage?.getItem(EXPIRY_STORAGE_KEY) ?? 0);
   let settingsOpenCount = 0;
 
-  async function waitFor(durationMs: number): Promise<void> {
-    if (durationMs > 0) await new Promise((resolve) => setTimeout(resolve, durationMs));
-  }
-
   async function reachStore(): Promise<void> {
     if (connection === 'unreachable') throw new Error('The fake store is unreachable');
-    if (connection === 'slow') await waitFor(SLOW_RESPONSE_MS);
+    if (connection === 'slow') await waitForDelay(SLOW_RESPONSE_MS);
   }
 
   function getStatus(): ProStatus {
@@ -72,7 +69,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
     async purchase() {
       await reachStore();
-      await waitFor(paymentSheetMs);
+      await waitForDelay(paymentSheetMs);
       if (purchaseOutcome === 'refused') throw new Error('The fake store refused the purchase');
       if (purchaseOutcome !== 'purchased') return { outcome: purchaseOutcome };
       startSubscription();

@@ -26,7 +26,6 @@ const MAX_JITTER_MS = 30;
 
 export interface FakeBle extends Ble {
   setRadioState(state: RadioState): void;
-  getRadioState(): RadioState;
   /** Ends the running scan and every new one with `failure`, until it is null. */
   setScanFailure(failure: ScanFailure | null): void;
   updateDevice(deviceId: FakeDeviceId, settings: Partial<FakeDeviceSettings>): void;
@@ -176,7 +175,6 @@ export function createFakeBle(clock: Clock): FakeBle {
       radioState = state;
       [...stateListeners].forEach((listener) => listener(state));
     },
-    getRadioState: () => radioState,
     setScanFailure(failure) {
       scanFailure = failure;
     },

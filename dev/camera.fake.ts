@@ -2,6 +2,7 @@ import type { CapturedPhoto, PhotoCamera } from '../src/adapters/camera/types';
 import type { Clock } from '../src/adapters/clock/types';
 import type { PermissionStatus } from '../src/adapters/device/types';
 import { convertMsToFrames, formatTimecode, parseTimecode, type FrameRate } from '../src/domain/timecode';
+import { waitForDelay } from './waitForDelay';
 
 export type CameraSubject = 'slate' | 'blankPaper';
 /** `unavailable`: the preview does not start. `hanging`: `takePhoto` never settles. */
@@ -29,10 +30,6 @@ export interface FakeCamera extends PhotoCamera {
 export const SLATE_COLORS = { room: '#2b303b', body: '#000000', digits: '#ff5a4d', paper: '#e9e6dd' };
 
 const ENCODING_MS = 150;
-
-function waitFor(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
-}
 
 function createPhotoUri(visibleText: string, photoIndex: number): string {
   const subject =
@@ -87,10 +84,10 @@ export function createFakeCamera(clock: Clock): FakeCamera {
   async function takePhoto(): Promise<CapturedPhoto> {
     if (condition === 'hanging') return new Promise(() => {});
     if (condition !== 'working') throw new Error(`takePhoto failed: condition is "${condition}"`);
-    if (exposureDelayMs > 0) await waitFor(exposureDelayMs);
+    if (exposureDelayMs > 0) await waitForDelay(exposureDelayMs);
     const visibleText = getVisibleText();
     const exif = createExif(clock);
-    await waitFor(ENCODING_MS);
+    await waitForDelay(ENCODING_MS);
     const uri = createPhotoUri(visibleText, photoCount++);
     textByPhotoUri.set(uri, visibleText);
     return { uri, exif };

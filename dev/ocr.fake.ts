@@ -1,5 +1,6 @@
 import type { TextRecognition } from '../src/adapters/textRecognition/types';
 import type { FakeCamera } from './camera.fake';
+import { waitForDelay } from './waitForDelay';
 
 export interface FakeTextRecognition extends TextRecognition {
   /** A fixed result, '' for nothing, or null (the default) for the text that the photo shows. */
@@ -16,7 +17,7 @@ export function createFakeTextRecognition(camera: FakeCamera): FakeTextRecogniti
   return {
     async recognizeText(photoUri) {
       const photoText = camera.getPhotoText(photoUri);
-      await new Promise((resolve) => setTimeout(resolve, durationMs));
+      await waitForDelay(durationMs);
       if (isFailing) throw new Error('recognizeText failed: isFailing is true');
       return fixedText ?? photoText;
     },

@@ -1,3 +1,5 @@
+import { waitForDelay } from '../waitForDelay';
+
 export interface RadioConditions {
   /** Each message takes `baseDelayMs` plus an exponential delay with the mean `meanJitterMs`. */
   baseDelayMs: number;
@@ -20,11 +22,6 @@ export const IDEAL_CONDITIONS: RadioConditions = {
 };
 
 const HOLD_MS = 8000;
-
-/** A delay of zero needs no timer, so a test on an ideal link does not have to advance time. */
-function waitForDelay(delayMs: number): Promise<void> {
-  return delayMs === 0 ? Promise.resolve() : new Promise((resolve) => setTimeout(resolve, delayMs));
-}
 
 /** Resolves after the one-way delay, with whether the message arrived. */
 export async function transmitOnce(conditions: RadioConditions): Promise<boolean> {
