@@ -2,7 +2,7 @@ import { SLOW_RESPONSE_MS, SUBSCRIPTION_PERIOD_MS } from '../../../dev/billing.f
 import { setFreeExportsUsed } from '../../../dev/exportCount';
 import { launchTestApp, TEST_START_TIME } from '../../../tests/support/testApp';
 import { hasProAccess } from '../../domain/entitlement';
-import { STORE_TIMEOUT_MS } from '.';
+import { STORE_TIMEOUT_MS } from './proService';
 
 const FREE_ENTITLEMENT = { freeExportsUsed: 0, proActive: false, proExpiresAt: null };
 const PRO_ENTITLEMENT = {
@@ -170,6 +170,21 @@ describe('status check', () => {
 
     await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
     expect(getEntitlement(app).proActive).toBe(false);
+  });
+
+  it('applies a slow answer although a later check has failed', async () => {
+    const app = await launchTestApp();
+    const { billing, lifecycle } = app.adapters;
+    billing.setConnection('slow');
+    billing.deliverTransaction();
+    await jest.advanceTimersByTimeAsync(0);
+
+    billing.setConnection('unreachable');
+    lifecycle.setForeground(false);
+    lifecycle.setForeground(true);
+    await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+    expect(getEntitlement(app)).toEqual(PRO_ENTITLEMENT);
   });
 
   it('keeps the export count when Pro lapses', async () => {
