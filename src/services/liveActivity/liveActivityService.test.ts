@@ -1,6 +1,6 @@
 import { createTestSession, launchTestApp } from '../../../tests/support/testApp';
 import { formatDuration } from '../../domain/timecode';
-import { RENEWAL_INTERVAL_MS } from '.';
+import { RENEWAL_INTERVAL_MS } from './liveActivityService';
 
 const flushRefresh = () => jest.advanceTimersByTimeAsync(1);
 
