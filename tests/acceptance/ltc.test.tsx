@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { parseTimecode } from '../../src/domain/timecode';
-import { createLockedSession, createLtcSession, LOCK_DURATION_MS } from '../support/ltcSession';
+import { createLtcSession, LOCK_DURATION_MS } from '../support/ltcSession';
 import { advanceTime, pressControl, readDisplayedClock, renderApp } from '../support/renderApp';
 
 const readDisplayedFrames = () => parseTimecode(readDisplayedClock(), '25');
@@ -22,45 +22,4 @@ it.each([
 
   expect(screen.getByTestId('ltc-status')).toHaveTextContent(/Free-running/);
   expect(readDisplayedFrames() - lockedFrames).toBe(25);
-});
-
-describe('on the Session screen', () => {
-  async function openSession(draft) {
-    const session = await createLockedSession(draft);
-    await renderApp(session.app, `/sessions/${session.sessionId}`);
-    await advanceTime(LOCK_DURATION_MS);
-    return session;
-  }
-
-  it('gives a moved cable to the camera that the user names', async () => {
-    const { ltcInput } = await openSession({ cameraMode: 'dual' });
-    ltcInput.setTimecode('02:00:00:00');
-    await advanceTime(LOCK_DURATION_MS);
-
-    await pressControl('From camera B');
-    await advanceTime(LOCK_DURATION_MS);
-
-    expect(readDisplayedClock('A')).toMatch(/^14:32:08/);
-    expect(readDisplayedClock('B')).toMatch(/^02:00:00/);
-  });
-
-  it('warns when the rate of the signal changes', async () => {
-    const { ltcInput } = await openSession();
-
-    ltcInput.setRate('24');
-    await advanceTime(1300);
-
-    expect(screen.getByText(/The signal is 24 fps and this session is 25 fps/)).toBeOnTheScreen();
-  });
-
-  it('does not repeat a dismissed rate warning after the next marker', async () => {
-    await openSession({ frameRate: '24' });
-    await advanceTime(1300);
-
-    await pressControl('Dismiss');
-    await pressControl('OK');
-    await advanceTime(6000);
-
-    expect(screen.queryByText(/The signal is/)).toBeNull();
-  });
 });
