@@ -1,3 +1,4 @@
+import { addSampleMarkers } from '../../../dev/sampleProject';
 import { createTestSession, launchTestApp } from '../../../tests/support/testApp';
 import type { Entitlement } from '../../domain/entitlement';
 import type { ExportFormat } from '../../domain/export';
@@ -252,4 +253,17 @@ it.each([
   await outcome;
 
   expect(progressValues).toEqual(expectedValues);
+});
+
+it('reports the progress of a large export from its start', async () => {
+  const { app, session, runExport } = await createScenario();
+  await addSampleMarkers(app.services, session.sessionId, 500);
+  const progressValues: number[] = [];
+  app.services.exporting.store.subscribe(
+    ({ progress }) => progress !== null && progressValues.push(progress),
+  );
+
+  await runExport(['takeFile', 'csv']);
+
+  expect(progressValues).toEqual([0, 0.25, 0.5, 0.75]);
 });

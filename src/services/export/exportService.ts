@@ -14,6 +14,7 @@ import {
   insertExportRecord,
   purgeDeletedMarkers,
 } from '../../storage/exportRepository';
+import { getSession } from '../../storage/sessionRepository';
 import { createExportStore, type ExportState } from '../../stores/exportStore';
 import type { BackgroundService } from '../core/serviceContext';
 import type { CoreServices } from '../coreServices';
@@ -23,6 +24,11 @@ import { readExportSummary, type ExportSummary } from './exportSummary';
 /** An export that has run for longer than a display frame lets the UI render between its steps. */
 const YIELD_THRESHOLD_MS = 16;
 const PROGRESS_THRESHOLD_MS = 300;
+/**
+ * Markers times formats from which progress shows at once. One step of such an export can block the
+ * JavaScript thread past `PROGRESS_THRESHOLD_MS`, and nothing renders until it ends.
+ */
+const LARGE_EXPORT_SIZE = 1000;
 
 /** Only 'completed' uses a free export and purges deleted markers. */
 export type ExportOutcome =
@@ -56,7 +62,8 @@ export function createExportService(core: CoreServices): ExportService {
 
   async function reportProgress(progress: number, startMs: number): Promise<void> {
     const elapsedMs = clock.getNowMs() - startMs;
-    if (elapsedMs > PROGRESS_THRESHOLD_MS) store.setState({ progress });
+    const isShown = store.getState().progress !== null;
+    if (isShown || elapsedMs > PROGRESS_THRESHOLD_MS) store.setState({ progress });
     if (elapsedMs > YIELD_THRESHOLD_MS) await new Promise((resolve) => setTimeout(resolve, 0));
   }
 
@@ -94,6 +101,8 @@ export function createExportService(core: CoreServices): ExportService {
     await commitFailedTaps(sessionId);
     const entitlement = await read(getEntitlement);
     const wasPro = hasProAccess(entitlement, createdAt);
+    const { markerCount } = await read((sql) => getSession(sql, sessionId));
+    if (markerCount * formats.length >= LARGE_EXPORT_SIZE) store.setState({ progress: 0 });
     const { log, deletedMarkerIds } = await read((sql) => readExportSnapshot(core, sql, sessionId));
     if (log.markers.length === 0 || formats.length === 0) return 'nothingToExport';
     if (!wasPro && getRemainingExportCount(entitlement) <= 0) return 'limitReached';
