@@ -14,6 +14,8 @@ export interface CorrectionPlan {
   targetSource: StoredSource;
   /** How far the camera is ahead of the markers' clock or, without markers, of the clock that was replaced. */
   differenceFrames: number;
+  /** Whether the same LTC or Bluetooth input started the calibration by jumping, with no action of the user. */
+  isTimecodeJump: boolean;
   /** The markers that the shifts move, soft-deleted ones aside. */
   markerCount: number;
   shifts: SourceShift[];
@@ -59,6 +61,10 @@ export function planCorrection(
   return {
     targetSource,
     differenceFrames: getClockDifference(lastSource ?? replacedSource, newClock, frameRate),
+    isTimecodeJump:
+      isLiveSource(firstSource) &&
+      replacedSource.kind === firstSource.kind &&
+      replacedSource.bleDeviceId === firstSource.bleDeviceId,
     markerCount: shifts
       .filter((shift) => shift.deltaFrames !== 0)
       .reduce((total, shift) => total + countMarkers(shift.source), 0),

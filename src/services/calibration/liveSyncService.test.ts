@@ -42,6 +42,14 @@ it('starts a new calibration at a timecode jump', async () => {
   expect((await getSource()).calibrationId).not.toBe(calibrationId);
 });
 
+it('flags a timecode jump in the correction offer, and not the first lock', async () => {
+  const { app, cameraId, reportLock } = await launchLockedCamera();
+  const firstOffer = await app.services.correction.findOffer(cameraId);
+  await reportLock('15:00:00:00');
+  const jumpOffer = await app.services.correction.findOffer(cameraId);
+  expect([firstOffer.isTimecodeJump, jumpOffer.isTimecodeJump]).toEqual([false, true]);
+});
+
 it('keeps the offset through a loss and a relock', async () => {
   const { app, session, cameraId, reportLock } = await launchLockedCamera();
   await app.services.calibration.applyOffset(cameraId, 2);
