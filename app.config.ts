@@ -89,6 +89,8 @@ const config: ExpoConfig = {
     './plugins/withLegacyPermissionLimit.ts',
     './plugins/withOfflineRelease.ts',
     './plugins/withoutDeviceTransfer.ts',
+    // An app built with Xcode 27 is terminated at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',
     'expo-font',
     'expo-sqlite',

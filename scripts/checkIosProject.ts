@@ -59,6 +59,12 @@ function checkInfoPlist(): void {
   }
 }
 
+/** An app built with the iOS 27 SDK is terminated at launch unless it uses the scene life cycle. */
+function checkSceneLifeCycle(): void {
+  const keys = findValues('ios/Circletake/Info.plist', PLIST_KEY_PATTERN);
+  assert.ok(keys.includes('UISceneDelegateClassName'), 'Info.plist declares no scene delegate');
+}
+
 function checkPrivacyManifest(): void {
   const reasons = findValues('ios/Circletake/PrivacyInfo.xcprivacy', /<string>(\w{4}\.\d)<\/string>/g);
   assert.ok(reasons.includes('35F9.1'), 'PrivacyInfo.xcprivacy lacks reason 35F9.1 for the continuous clock');
@@ -74,6 +80,7 @@ function checkMlKitIsUnlinked(): void {
 checkTargets();
 checkEntitlements();
 checkInfoPlist();
+checkSceneLifeCycle();
 checkPrivacyManifest();
 checkMlKitIsUnlinked();
 console.log(`ios project: ${EXPECTED_BUNDLE_IDS.length} targets, no push entitlement, prompts in en and ja`);
