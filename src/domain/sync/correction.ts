@@ -16,6 +16,8 @@ export interface CorrectionPlan {
   differenceFrames: number;
   /** Whether the same LTC or Bluetooth input started the calibration by jumping, with no action of the user. */
   isTimecodeJump: boolean;
+  /** How far the camera is ahead of the clock that was replaced, whichever clock the markers are on. */
+  jumpFrames: number;
   /** The markers that the shifts move, soft-deleted ones aside. */
   markerCount: number;
   shifts: SourceShift[];
@@ -65,6 +67,7 @@ export function planCorrection(
       isLiveSource(firstSource) &&
       replacedSource.kind === firstSource.kind &&
       replacedSource.bleDeviceId === firstSource.bleDeviceId,
+    jumpFrames: getClockDifference(replacedSource, newClock, frameRate),
     markerCount: shifts
       .filter((shift) => shift.deltaFrames !== 0)
       .reduce((total, shift) => total + countMarkers(shift.source), 0),

@@ -50,6 +50,14 @@ it('flags a timecode jump in the correction offer, and not the first lock', asyn
   expect([firstOffer.isTimecodeJump, jumpOffer.isTimecodeJump]).toEqual([false, true]);
 });
 
+it('measures a jump from the clock before it, although the markers are on an earlier one', async () => {
+  const { app, session, cameraId, reportLock } = await launchLockedCamera();
+  await session.tapButton('OK');
+  await reportLock('15:00:00:00');
+  await reportLock('15:00:10:00');
+  expect((await app.services.correction.findOffer(cameraId)).jumpFrames).toBe(250);
+});
+
 it('keeps the offset through a loss and a relock', async () => {
   const { app, session, cameraId, reportLock } = await launchLockedCamera();
   await app.services.calibration.applyOffset(cameraId, 2);
