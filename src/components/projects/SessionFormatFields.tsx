@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { SessionDraft } from '../../domain/sessions/types';
-import { useLayout } from '../../hooks/useLayout';
-import { SPACING } from '../../theme';
-import { Banner, Section, SegmentedControl, Text } from '../ui';
+import { Banner, Columns, Section, SegmentedControl, Text } from '../ui';
 import { FrameRatePicker } from './FrameRatePicker';
 
 const CAMERA_MODES = ['single', 'dual'] as const;
@@ -19,36 +16,35 @@ interface SessionFormatFieldsProps {
 /** The cameras and the frame rate of a session. */
 export function SessionFormatFields({ draft, isFixed, onChange }: SessionFormatFieldsProps): ReactNode {
   const { t } = useTranslation();
-  // In one column, a landscape phone would hide the frame rate below the fold.
-  const { isLandscape } = useLayout();
-  const columnStyle = [styles.group, isLandscape && styles.column];
   return (
     <>
       {isFixed && <Banner tone="neutral" icon="lock-closed" message={t('errors.sessionFormatFixed')} />}
-      <View style={[styles.group, isLandscape && styles.columns]}>
-        <View style={columnStyle}>
-          <Section title={t('projects.cameras')}>
-            <SegmentedControl
-              label={t('projects.cameras')}
-              options={CAMERA_MODES.map((value) => ({ value, label: t(`projects.cameraMode.${value}`) }))}
-              value={draft.cameraMode}
-              isDisabled={isFixed}
-              onChange={(cameraMode) => onChange({ cameraMode })}
-            />
-          </Section>
-          {draft.cameraMode === 'single' && (
-            <Section title={t('projects.cameraLabel')}>
+      <Columns
+        start={
+          <>
+            <Section title={t('projects.cameras')}>
               <SegmentedControl
-                label={t('projects.cameraLabel')}
-                options={CAMERA_LABELS.map((value) => ({ value, label: value }))}
-                value={draft.cameraLabel}
+                label={t('projects.cameras')}
+                options={CAMERA_MODES.map((value) => ({ value, label: t(`projects.cameraMode.${value}`) }))}
+                value={draft.cameraMode}
                 isDisabled={isFixed}
-                onChange={(cameraLabel) => onChange({ cameraLabel })}
+                onChange={(cameraMode) => onChange({ cameraMode })}
               />
             </Section>
-          )}
-        </View>
-        <View style={columnStyle}>
+            {draft.cameraMode === 'single' && (
+              <Section title={t('projects.cameraLabel')}>
+                <SegmentedControl
+                  label={t('projects.cameraLabel')}
+                  options={CAMERA_LABELS.map((value) => ({ value, label: value }))}
+                  value={draft.cameraLabel}
+                  isDisabled={isFixed}
+                  onChange={(cameraLabel) => onChange({ cameraLabel })}
+                />
+              </Section>
+            )}
+          </>
+        }
+        end={
           <Section title={t('projects.frameRate')}>
             <FrameRatePicker
               value={draft.frameRate}
@@ -61,14 +57,8 @@ export function SessionFormatFields({ draft, isFixed, onChange }: SessionFormatF
               </Text>
             )}
           </Section>
-        </View>
-      </View>{' '}
+        }
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: SPACING.md },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
-});
