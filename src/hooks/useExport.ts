@@ -38,7 +38,7 @@ export function useExport(sessionId: string): ExportFlow {
     setOutcome(newOutcome);
     if (newOutcome === 'limitReached' && !hasOpenedPaywall.current) {
       hasOpenedPaywall.current = true;
-      router.push(`/pro?sessionId=${sessionId}`);
+      router.navigate(`/pro?sessionId=${sessionId}`);
     }
   }
 

@@ -4,11 +4,12 @@ import { Dimensions } from 'react-native';
 import { useLayout } from './useLayout';
 
 it.each([
-  [320, 568, ['isCompact']],
-  [320, 1180, ['isCompact']],
+  [320, 568, ['isCompact', 'isShort']],
+  [320, 1180, ['isCompact', 'isShort']],
+  [375, 667, ['isShort']],
   [390, 844, []],
-  [568, 320, ['isLandscape']],
-  [844, 390, ['isLandscape']],
+  [568, 320, ['isLandscape', 'isShort']],
+  [844, 390, ['isLandscape', 'isShort']],
   [820, 1180, ['isWide']],
   [1180, 820, ['isWide']],
 ])('classifies a window of %d x %d as %j', (width, height, expectedFlags) => {

@@ -15,7 +15,11 @@ export type Query<Data> = QueryOutcome<Data> & { retry(): void };
  * Reads from the services when the screen gains focus, and after each commit while it has focus.
  * A hidden screen reads nothing, so it never slows marking down. `key` identifies what `load` reads.
  */
-export function useQuery<Data>(key: string, load: (services: Services) => Promise<Data>): Query<Data> {
+export function useQuery<Data>(
+  key: string,
+  load: (services: Services) => Promise<Data>,
+  { reloadsOnCommit = true } = {},
+): Query<Data> {
   const services = useServices();
   const isFocused = useIsFocused();
   const [attemptCount, setAttemptCount] = useState(0);
@@ -32,12 +36,12 @@ export function useQuery<Data>(key: string, load: (services: Services) => Promis
       );
     }
     refreshData();
-    const unsubscribe = services.stores.session.subscribe(refreshData);
+    const unsubscribe = reloadsOnCommit ? services.stores.session.subscribe(refreshData) : undefined;
     return () => {
       isCurrent = false;
-      unsubscribe();
+      unsubscribe?.();
     };
-  }, [services, key, isFocused, attemptCount]);
+  }, [services, key, isFocused, attemptCount, reloadsOnCommit]);
 
   const outcome: QueryOutcome<Data> = result?.key === key ? result.outcome : { status: 'loading' };
   return { ...outcome, retry: () => setAttemptCount((count) => count + 1) };

@@ -12,15 +12,16 @@ const PRESS_RETENTION_OFFSET = 10_000;
 type TouchDownProps = Pick<PressableProps, 'onPressIn' | 'onPressOut' | 'onPress' | 'pressRetentionOffset'>;
 
 /**
- * Returns props for a control that calls `onTap` once per tap, with the monotonic time of the touch-down.
- * A finger fires `onPressIn` and later `onPress`; a screen reader fires `onPress` alone.
+ * Returns props for a control that calls `onTap` once per tap, with the monotonic time of the touch-down
+ * and the number of fingers on the screen. A finger fires `onPressIn` and later `onPress`; a screen reader
+ * fires `onPress` alone.
  */
-export function useTouchDown(onTap: (tapMs: number) => void): TouchDownProps {
+export function useTouchDown(onTap: (tapMs: number, touchCount: number) => void): TouchDownProps {
   const { clock } = useServices();
   const touchEndMs = useRef(-Infinity);
 
   function reportTap(event: GestureResponderEvent | undefined): void {
-    onTap(clock.getEventTimeMs(event?.nativeEvent?.timestamp));
+    onTap(clock.getEventTimeMs(event?.nativeEvent?.timestamp), event?.nativeEvent?.touches?.length ?? 0);
   }
 
   return {

@@ -6,8 +6,6 @@ export interface Formatters {
   formatDate(wallClockMs: number): string;
   /** `Today 14:19`, `9 Jan 07:40`, or `18 Dec 2026 07:40` in another year than that of `nowMs`. */
   formatDateTime(wallClockMs: number, nowMs?: number): string;
-  /** `25 fps` or `29.97 DF` */
-  formatFrameRate(frameRate: FrameRate): string;
 }
 
 /** Returns `25` or `29.97 DF`, for a list of rates. */
@@ -15,6 +13,7 @@ export function formatShortFrameRate(frameRate: FrameRate): string {
   return frameRate.replace(/N?DF$/, ' $&');
 }
 
+/** Returns `25 fps` or `29.97 DF`. */
 export function formatFrameRate(frameRate: FrameRate): string {
   return frameRate.endsWith('DF') ? formatShortFrameRate(frameRate) : `${frameRate} fps`;
 }
@@ -42,5 +41,5 @@ export function createFormatters(t: TFunction): Formatters {
     return `${formatDay(date, new Date(nowMs))} ${time}`;
   }
 
-  return { formatDate, formatDateTime, formatFrameRate };
+  return { formatDate, formatDateTime };
 }

@@ -51,7 +51,7 @@ export function AboutScreen(): ReactNode {
             key={name}
             icon={icon}
             title={t(`info.${name}.title`)}
-            onPress={() => router.push(`/settings/${name}`)}
+            onPress={() => router.navigate(`/settings/${name}`)}
           />
         ))}
       </ListGroup>

@@ -27,6 +27,16 @@ it('shares the take file by default, and lowers the counter', async () => {
   expect(screen.getByText('4 of 5 free exports left')).toBeVisible();
 });
 
+it('offers the way back after a share', async () => {
+  const { session, openScreen } = await createScenario();
+  await openScreen();
+  await pressControl('Export');
+
+  await pressControl('Done');
+
+  expect(screen).toHavePathname(`/sessions/${session.sessionId}`);
+});
+
 it('remembers formats that were ticked in quick succession', async () => {
   const { openScreen } = await createScenario();
   await openScreen();

@@ -6,9 +6,11 @@ import { ExportFooter } from '../components/export/ExportFooter';
 import { ExportNotices } from '../components/export/ExportNotices';
 import { ExportSummaryCard } from '../components/export/ExportSummaryCard';
 import { FormatList } from '../components/export/FormatList';
-import { EmptyState, PendingScreen, Screen, ScreenHeader, SectionHeader } from '../components/ui';
+import { Columns, EmptyState, PendingScreen, Screen, ScreenHeader, SectionHeader } from '../components/ui';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useExport } from '../hooks/useExport';
+import { useGoBack } from '../hooks/useGoBack';
+import { useLayout } from '../hooks/useLayout';
 import { useQuery } from '../hooks/useQuery';
 
 interface ExportScreenProps {
@@ -18,7 +20,9 @@ interface ExportScreenProps {
 export function ExportScreen({ sessionId }: ExportScreenProps): ReactNode {
   const { t } = useTranslation();
   const { isPro } = useEntitlement();
+  const { isLandscape } = useLayout();
   const flow = useExport(sessionId);
+  const goBack = useGoBack(`/sessions/${sessionId}`);
   const query = useQuery(`export-summary/${sessionId}`, ({ exporting }) => exporting.getSummary(sessionId));
   const summary = query.data;
   const header = (
@@ -47,18 +51,28 @@ export function ExportScreen({ sessionId }: ExportScreenProps): ReactNode {
     );
   }
   return (
-    <Screen header={header} footer={<ExportFooter flow={flow} />}>
-      <ExportSummaryCard summary={summary} />
-      <ExportNotices summary={summary} />
-      <SectionHeader
-        title={t('exporting.formatsTitle')}
-        detail={isPro ? t('exporting.formatsZipped') : t('exporting.formatsCountAsOne')}
-      />
-      <FormatList
-        selectedFormats={flow.formats}
-        frameRate={summary.frameRate}
-        isDisabled={flow.isRunning}
-        onToggle={flow.toggleFormat}
+    <Screen header={header} isFullWidth={isLandscape} footer={<ExportFooter flow={flow} onDone={goBack} />}>
+      <Columns
+        start={
+          <>
+            <ExportSummaryCard summary={summary} />
+            <ExportNotices summary={summary} />
+          </>
+        }
+        end={
+          <>
+            <SectionHeader
+              title={t('exporting.formatsTitle')}
+              detail={isPro ? t('exporting.formatsZipped') : t('exporting.formatsCountAsOne')}
+            />
+            <FormatList
+              selectedFormats={flow.formats}
+              frameRate={summary.frameRate}
+              isDisabled={flow.isRunning}
+              onToggle={flow.toggleFormat}
+            />
+          </>
+        }
       />
     </Screen>
   );

@@ -140,9 +140,9 @@ describe('note', () => {
     await typeNote('Her pause');
 
     await pressControl('Close');
-    expect(screen.getByText('Leave without saving?')).toBeVisible();
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
 
-    await pressControl('Discard changes');
+    await pressControl('Discard');
     expect(screen.getPathname()).toBe(`/sessions/${session.sessionId}/markers`);
   });
 
@@ -153,6 +153,17 @@ describe('note', () => {
 
     expect(screen.queryByRole('radio', { name: 'KEEP' })).toBeNull();
     expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
+  });
+
+  it('returns to the session on Done, when "Add note" led to it', async () => {
+    const { app, markerId } = await openMarker();
+    screen.unmount();
+    await renderApp(app, `/markers/${markerId}?focus=note`);
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 300 } }));
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen();
   });
 
   it('has the focus when the link asks for it', async () => {

@@ -7,10 +7,11 @@ import { DeleteMarkerButton } from '../components/review/DeleteMarkerButton';
 import { MarkerTimeEditor } from '../components/review/MarkerTimeEditor';
 import { MarkerTypePicker } from '../components/review/MarkerTypePicker';
 import { NoteEditor } from '../components/review/NoteEditor';
-import { Button, PendingScreen, Screen, ScreenHeader } from '../components/ui';
+import { Button, Columns, PendingScreen, Screen, ScreenHeader } from '../components/ui';
 import { formatTimecode } from '../domain/timecode';
 import { useGoBack } from '../hooks/useGoBack';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useLayout } from '../hooks/useLayout';
 import { useQuery } from '../hooks/useQuery';
 
 interface MarkerDetailScreenProps {
@@ -21,6 +22,7 @@ interface MarkerDetailScreenProps {
 export function MarkerDetailScreen({ markerId, shouldFocusNote }: MarkerDetailScreenProps): ReactNode {
   const { t } = useTranslation();
   const isTyping = useIsKeyboardVisible();
+  const { isLandscape } = useLayout();
   const query = useQuery(`marker/${markerId}`, ({ markers }) => markers.getMarker(markerId));
   const parentHref = query.data ? `/sessions/${query.data.session.id}` : '/';
   const goBack = useGoBack(parentHref);
@@ -33,6 +35,12 @@ export function MarkerDetailScreen({ markerId, shouldFocusNote }: MarkerDetailSc
   if (query.status !== 'ready')
     return <PendingScreen header={<ScreenHeader {...headerProps} />} query={query} />;
 
+  function handleNoteDone(): void {
+    Keyboard.dismiss();
+    // "Add note" came from the marker buttons, which are needed again at once.
+    if (shouldFocusNote) goBack();
+  }
+
   const { marker, session } = query.data;
   const markerName = `${marker.type} ${formatTimecode(marker.positions[0].startFrames, session.frameRate)}`;
   const header = (
@@ -41,7 +49,7 @@ export function MarkerDetailScreen({ markerId, shouldFocusNote }: MarkerDetailSc
       subtitle={isTyping ? markerName : session.name}
       // The return key of a multiline field does not dismiss the keyboard.
       actions={
-        isTyping && <Button label={t('common.done')} variant="text" size="small" onPress={Keyboard.dismiss} />
+        isTyping && <Button label={t('common.done')} variant="text" size="small" onPress={handleNoteDone} />
       }
     />
   );
@@ -51,10 +59,16 @@ export function MarkerDetailScreen({ markerId, shouldFocusNote }: MarkerDetailSc
   }
   // While the keyboard is open only the note and its phrases remain, so they stay in view on any phone.
   return (
-    <Screen header={header}>
-      {!isTyping && <MarkerTimeEditor marker={marker} frameRate={session.frameRate} />}
-      {!isTyping && <MarkerTypePicker marker={marker} />}
-      <NoteEditor key={marker.id} marker={marker} autoFocus={shouldFocusNote} />
+    <Screen header={header} isFullWidth={isLandscape}>
+      <Columns
+        start={!isTyping && <MarkerTimeEditor marker={marker} frameRate={session.frameRate} />}
+        end={
+          <>
+            {!isTyping && <MarkerTypePicker marker={marker} />}
+            <NoteEditor key={marker.id} marker={marker} autoFocus={shouldFocusNote} />
+          </>
+        }
+      />
       {!isTyping && <DeleteMarkerButton markerId={marker.id} onDeleted={goBack} />}
     </Screen>
   );

@@ -34,7 +34,7 @@ export function MarkersScreen({ sessionId }: MarkersScreenProps): ReactNode {
           icon="trash-outline"
           iconSize={22}
           label={t('markers.deletedCount', { total: deletedCount })}
-          onPress={() => router.push(`${sessionHref}/deleted`)}
+          onPress={() => router.navigate(`${sessionHref}/deleted`)}
         />
       )}
       {hasMarkers && (
@@ -47,7 +47,7 @@ export function MarkersScreen({ sessionId }: MarkersScreenProps): ReactNode {
           <IconButton
             icon="share-outline"
             label={t('common.export')}
-            onPress={() => router.push(`${sessionHref}/export`)}
+            onPress={() => router.navigate(`${sessionHref}/export`)}
           />
         </>
       )}

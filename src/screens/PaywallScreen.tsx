@@ -6,7 +6,7 @@ import { FreeFeatureList } from '../components/pro/FreeFeatureList';
 import { PaywallActions } from '../components/pro/PaywallActions';
 import { PaywallHero } from '../components/pro/PaywallHero';
 import { PlanCard } from '../components/pro/PlanCard';
-import { Screen, ScreenHeader } from '../components/ui';
+import { Columns, Screen, ScreenHeader } from '../components/ui';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useGoBack } from '../hooks/useGoBack';
 import { useLayout } from '../hooks/useLayout';
@@ -43,11 +43,18 @@ export function PaywallScreen(): ReactNode {
           fallbackHref={fallbackHref}
         />
       }
+      isFullWidth={isLandscape}
       footer={areActionsPinned && actions}
     >
-      <PaywallHero isPro={isPro} remainingExportCount={remainingExportCount} />
-      <PlanCard isPro={isPro} proExpiresAt={proExpiresAt} offer={paywall.offer} />
-      <FreeFeatureList />
+      <Columns
+        start={
+          <>
+            <PaywallHero isPro={isPro} remainingExportCount={remainingExportCount} />
+            <PlanCard isPro={isPro} proExpiresAt={proExpiresAt} offer={paywall.offer} />
+          </>
+        }
+        end={<FreeFeatureList />}
+      />
       {!areActionsPinned && actions}
     </Screen>
   );

@@ -29,7 +29,7 @@ export function ProjectScreen({ projectId }: ProjectScreenProps): ReactNode {
   const markerCount = sessions.reduce((sum, session) => sum + session.markerCount, 0);
   const newSessionAction = {
     label: t('projects.newSession'),
-    onPress: () => router.push(`/projects/${projectId}/new-session`),
+    onPress: () => router.navigate(`/projects/${projectId}/new-session`),
   };
   const header = (
     <ScreenHeader
@@ -61,9 +61,9 @@ export function ProjectScreen({ projectId }: ProjectScreenProps): ReactNode {
             renderItem={({ item: session }) => (
               <SessionCard
                 session={session}
-                onPress={() => router.push(`/sessions/${session.id}`)}
+                onPress={() => router.navigate(`/sessions/${session.id}`)}
                 onOpenMenu={() => setMenuSession(session)}
-                onExport={() => router.push(`/sessions/${session.id}/export`)}
+                onExport={() => router.navigate(`/sessions/${session.id}/export`)}
               />
             )}
           />

@@ -62,7 +62,7 @@ export function ProjectsScreen(): ReactNode {
             renderItem={({ item: project }) => (
               <ProjectCard
                 project={project}
-                onPress={() => router.push(`/projects/${project.id}`)}
+                onPress={() => router.navigate(`/projects/${project.id}`)}
                 onOpenMenu={() => setMenuProject(project)}
               />
             )}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorState, Screen } from '../components/ui';
 import { useAppFonts } from '../hooks/useAppFonts';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useApp, useLaunchState } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 
@@ -21,13 +22,16 @@ const SHEET_ROUTES = [
 
 function RouteStack(): ReactNode {
   const { scheme, colors } = useTheme();
+  const sheetAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}>
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          animation: SHEET_ROUTES.includes(route.name) ? 'slide_from_bottom' : 'default',
+          animation: SHEET_ROUTES.includes(route.name) ? sheetAnimation : 'default',
+          // On iOS, swiping back closes a sheet with the reverse of the animation that opened it.
+          animationMatchesGesture: SHEET_ROUTES.includes(route.name),
           // Swiping back starts at the edge only. Anywhere else, the touch could be a marker.
           fullScreenGestureEnabled: false,
         })}
@@ -57,7 +61,7 @@ export function RootNavigator(): ReactNode {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {!isStarting && launchState.status === 'ready' && <RouteStack />}
       {!isStarting && launchState.status === 'failed' && (
-        <Screen body="fixed">
+        <Screen>
           <ErrorState error={launchState.error} onRetry={launcher.launch} canGoHome={false} />
         </Screen>
       )}

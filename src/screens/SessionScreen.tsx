@@ -12,12 +12,15 @@ import { getSessionMetrics } from '../components/session/sessionMetrics';
 import { SessionNotices } from '../components/session/SessionNotices';
 import { SessionUnavailable } from '../components/session/SessionUnavailable';
 import { Badge, IconButton, Screen, ScreenHeader } from '../components/ui';
+import type { MarkerType } from '../domain/markers/types';
 import type { LiveSession } from '../domain/sessions/types';
 import { useAction } from '../hooks/useAction';
-import { useFormatters } from '../hooks/useFormatters';
+import { useExtraTouches } from '../hooks/useExtraTouches';
 import { useLayout } from '../hooks/useLayout';
 import { useOpenedSession } from '../hooks/useLiveSession';
+import { useServices } from '../hooks/useServices';
 import { useSettings } from '../hooks/useSettings';
+import { formatFrameRate } from '../i18n/formatters';
 import { SPACING } from '../theme';
 
 /** The recent list shrinks to this height, which is the room that a toast needs below the buttons. */
@@ -25,7 +28,6 @@ const MIN_LOG_HEIGHT = 56;
 
 function SessionHeader({ session }: { session: LiveSession }): ReactNode {
   const { t } = useTranslation();
-  const { formatFrameRate } = useFormatters();
   const { reactionTimeSeconds: seconds } = useSettings();
   return (
     <ScreenHeader
@@ -46,7 +48,7 @@ function SessionHeader({ session }: { session: LiveSession }): ReactNode {
           <IconButton
             icon="share-outline"
             label={t('common.export')}
-            onPress={() => router.push(`/sessions/${session.id}/export`)}
+            onPress={() => router.navigate(`/sessions/${session.id}/export`)}
           />
         </>
       }
@@ -55,12 +57,18 @@ function SessionHeader({ session }: { session: LiveSession }): ReactNode {
 }
 
 function MarkingView({ session }: { session: LiveSession }): ReactNode {
+  const { marking } = useServices();
   const action = useAction();
   const isDual = session.cameraMode === 'dual';
   const metrics = getSessionMetrics(useLayout(), isDual);
   const { arrangement, gap } = metrics;
 
-  const pad = <MarkerPad session={session} metrics={metrics} />;
+  function markTap(type: MarkerType, tapMs: number): void {
+    void marking.markTap({ id: session.id, cameraTarget: session.cameraTarget }, type, tapMs);
+  }
+
+  const { padRef, handleTouchStart } = useExtraTouches(markTap);
+  const pad = <MarkerPad ref={padRef} session={session} metrics={metrics} onTap={markTap} />;
   const log = (
     <View style={[styles.log, arrangement === 'stack' && styles.stackedLog]}>
       <RecentMarkers session={session} hasStrip={arrangement === 'columns'} />
@@ -72,6 +80,7 @@ function MarkingView({ session }: { session: LiveSession }): ReactNode {
     <Screen
       body="fixed"
       isFullWidth
+      onTouchStart={handleTouchStart}
       header={<SessionHeader session={session} />}
       contentStyle={[styles.columns, { gap: arrangement === 'columns' ? SPACING.xl : gap }]}
     >
@@ -100,7 +109,7 @@ export function SessionScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  log: { flex: 1 },
   // A long notice is clipped rather than drawn over a marker button.
-  stackedLog: { minHeight: MIN_LOG_HEIGHT, overflow: 'hidden' },
+  log: { flex: 1, justifyContent: 'flex-end', gap: SPACING.xs, overflow: 'hidden' },
+  stackedLog: { minHeight: MIN_LOG_HEIGHT },
 });

@@ -109,23 +109,23 @@ export function SettingsScreen(): ReactNode {
             value={
               isPro ? t('settings.proActive') : t('settings.exportsLeft', { count: remainingExportCount })
             }
-            onPress={() => router.push('/pro')}
+            onPress={() => router.navigate('/pro')}
           />
           <ListRow
             icon="help-circle-outline"
             title={t('info.help.title')}
-            onPress={() => router.push('/settings/help')}
+            onPress={() => router.navigate('/settings/help')}
           />
           <ListRow
             icon="shield-checkmark-outline"
             title={t('info.privacy.title')}
-            onPress={() => router.push('/settings/privacy')}
+            onPress={() => router.navigate('/settings/privacy')}
           />
           <ListRow
             icon="information-circle-outline"
             title={t('info.about.title')}
             value={services.adapters.device.appVersion}
-            onPress={() => router.push('/settings/about')}
+            onPress={() => router.navigate('/settings/about')}
           />
         </ListGroup>
       </Section>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,6 @@ export function BleProblemNotice({
   onOpenSettings,
 }: BleProblemNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const activeSession = useActiveSession();
   const title = t(`ble.problems.${problem}.title`);
   const message = t(`ble.problems.${problem}.message`);
@@ -31,7 +30,7 @@ export function BleProblemNotice({
     onPress: onOpenSettings,
   };
   const sessionAction: ButtonAction = {
-    label: t('ble.openRecordingSession'),
+    label: t('calibrate.openRecordingSession'),
     onPress: () => router.dismissTo(`/sessions/${activeSession?.id}`),
   };
   const remedyActions: Record<BleProblem, ButtonAction | undefined> = {

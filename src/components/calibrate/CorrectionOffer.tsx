@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Camera } from '../../domain/sessions/types';
 import type { CorrectionPlan } from '../../domain/sync/correction';
-import { formatTimecode, type FrameRate } from '../../domain/timecode';
+import type { FrameRate } from '../../domain/timecode';
 import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
-import { Dialog } from '../ui';
-import { NoticeBar } from '../session/NoticeBar';
-
-/** A larger difference is easier to read as a timecode. */
-const MAX_DIFFERENCE_IN_FRAMES = 99;
+import { formatClockDifference } from '../../i18n/syncStatus';
+import { DialogContent, NoticeBar, Overlay } from '../ui';
 
 interface CorrectionOfferProps {
   camera: Camera;
@@ -28,12 +25,8 @@ export function CorrectionOffer({ camera, frameRate }: CorrectionOfferProps): Re
   const [appliedPlan, setAppliedPlan] = useState<CorrectionPlan | null>(null);
 
   function describeDifference(differenceFrames: number): string {
-    const count = Math.abs(differenceFrames);
-    if (count === 0) return t('calibrate.correction.earlierDiffers');
-    const amount =
-      count > MAX_DIFFERENCE_IN_FRAMES
-        ? formatTimecode(count, frameRate)
-        : t('calibrate.correction.frameCount', { count });
+    if (differenceFrames === 0) return t('calibrate.correction.earlierDiffers');
+    const amount = formatClockDifference(t, differenceFrames, frameRate);
     return t(differenceFrames > 0 ? 'calibrate.correction.ahead' : 'calibrate.correction.behind', { amount });
   }
 
@@ -42,6 +35,10 @@ export function CorrectionOffer({ camera, frameRate }: CorrectionOfferProps): Re
       setAppliedPlan(await correction.applyCorrection(camera.id));
       setIsDialogOpen(false);
     });
+  }
+
+  async function handleDecline(plan: CorrectionPlan): Promise<void> {
+    if (await action.run(() => correction.declineOffer(plan))) setIsDialogOpen(false);
   }
 
   async function handleUndo(plan: CorrectionPlan): Promise<void> {
@@ -62,6 +59,7 @@ export function CorrectionOffer({ camera, frameRate }: CorrectionOfferProps): Re
 
   const count = offer.markerCount;
   const difference = describeDifference(offer.differenceFrames);
+  const title = t('calibrate.correction.title', { count, label: camera.label });
   const reviewAction = {
     label: t('calibrate.correction.review', { count }),
     onPress: () => setIsDialogOpen(true),
@@ -72,19 +70,26 @@ export function CorrectionOffer({ camera, frameRate }: CorrectionOfferProps): Re
         tone="accent"
         message={difference}
         action={count > 0 ? reviewAction : undefined}
-        onDismiss={() => action.run(() => correction.declineOffer(offer))}
+        onDismiss={() => handleDecline(offer)}
       />
-      <Dialog
+      <Overlay
         isVisible={isDialogOpen}
-        title={t('calibrate.correction.title', { count, label: camera.label })}
-        message={t('calibrate.correction.explanation', { difference })}
-        errorMessage={action.errorMessage}
-        cancelLabel={t('calibrate.correction.leave')}
-        confirmLabel={t('calibrate.correction.confirm')}
-        isBusy={action.isBusy}
-        onConfirm={handleCorrect}
-        onCancel={() => setIsDialogOpen(false)}
-      />
+        label={title}
+        placement="center"
+        onClose={() => setIsDialogOpen(false)}
+      >
+        <DialogContent
+          title={title}
+          message={t('calibrate.correction.explanation', { difference })}
+          errorMessage={action.errorMessage}
+          cancelLabel={t('calibrate.correction.leave')}
+          confirmLabel={t('calibrate.correction.confirm')}
+          defaultButton="cancel"
+          isBusy={action.isBusy}
+          onConfirm={handleCorrect}
+          onCancel={() => handleDecline(offer)}
+        />
+      </Overlay>
     </>
   );
 }

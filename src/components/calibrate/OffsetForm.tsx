@@ -10,9 +10,9 @@ import { useRunningFrames } from '../../hooks/useTicker';
 import { useTimecodeEntry } from '../../hooks/useTimecodeEntry';
 import { SPACING } from '../../theme';
 import { TimecodeField } from '../timecode/TimecodeField';
-import { TimecodeKeypad } from '../timecode/TimecodeKeypad';
-import { AlertText, Button, Text } from '../ui';
-import { CalibrateTab } from './CalibrateTab';
+import { Button, Text } from '../ui';
+import { DoneButton } from './DoneButton';
+import { KeypadTab } from './KeypadTab';
 import { NudgeButtons } from './NudgeButtons';
 
 /** The running clock as it would read with `offsetFrames`. */
@@ -61,28 +61,29 @@ export function OffsetForm({ modeControl }: { modeControl: ReactNode }): ReactNo
 
   const isApplied = entry.frames === offsetFrames && kind !== 'none';
   return (
-    <CalibrateTab
-      footer={
-        <>
-          {action.errorMessage && <AlertText message={action.errorMessage} />}
-          <Button label={t('calibrate.applyOffset')} isBusy={action.isBusy} onPress={handleApply} />
-        </>
+    <KeypadTab
+      entry={entry}
+      modeControl={modeControl}
+      errorMessage={action.errorMessage}
+      field={
+        <TimecodeField label={t('calibrate.offsetField')} entry={entry}>
+          <View style={styles.preview}>
+            <Text variant="caption" tone={isApplied ? 'ok' : 'secondary'}>
+              {t(isApplied ? 'calibrate.offsetApplied' : 'calibrate.clockBecomes')}
+            </Text>
+            <OffsetPreview offsetFrames={entry.frames} />
+          </View>
+        </TimecodeField>
       }
-    >
-      {modeControl}
-      <TimecodeField label={t('calibrate.offsetField')} entry={entry} />
-      <View style={styles.preview}>
-        <Text variant="caption" tone={isApplied ? 'ok' : 'secondary'}>
-          {t(isApplied ? 'calibrate.offsetApplied' : 'calibrate.clockBecomes')}
-        </Text>
-        <OffsetPreview offsetFrames={entry.frames} />
-      </View>
-      <NudgeButtons onNudge={handleNudge} />
-      <TimecodeKeypad entry={entry} />
-      <Text variant="caption" tone="secondary">
-        {t('calibrate.freeRun')}
-      </Text>
-    </CalibrateTab>
+      nudgeButtons={<NudgeButtons onNudge={handleNudge} />}
+      submitButton={
+        isApplied ? (
+          <DoneButton />
+        ) : (
+          <Button label={t('calibrate.applyOffset')} isBusy={action.isBusy} onPress={handleApply} />
+        )
+      }
+    />
   );
 }
 

@@ -7,10 +7,9 @@ import { useServices } from '../../hooks/useServices';
 import { useTimecodeEntry } from '../../hooks/useTimecodeEntry';
 import { useTouchDown } from '../../hooks/useTouchDown';
 import { TimecodeField } from '../timecode/TimecodeField';
-import { TimecodeKeypad } from '../timecode/TimecodeKeypad';
-import { AlertText, Button, Text } from '../ui';
-import { CalibrateTab } from './CalibrateTab';
-import { NudgeButtons } from './NudgeButtons';
+import { Button, Text } from '../ui';
+import { CalibratedStep } from './CalibratedStep';
+import { KeypadTab } from './KeypadTab';
 
 /** The user types a value that the camera is about to reach, and taps when it gets there. */
 export function TypedTimecodeForm({ modeControl }: { modeControl: ReactNode }): ReactNode {
@@ -19,49 +18,45 @@ export function TypedTimecodeForm({ modeControl }: { modeControl: ReactNode }): 
   const { session, camera } = useCalibrateTarget();
   const action = useAction();
   const entry = useTimecodeEntry({ frameRate: session.frameRate });
-  const [appliedText, setAppliedText] = useState<string | null>(null);
-  // A second tap on the same value would set the clock back, so the button waits for a new value.
-  const isApplied = appliedText === entry.text;
+  const [isCalibrated, setIsCalibrated] = useState(false);
 
   async function handleTap(tapMs: number): Promise<void> {
     const refTimecodeFrames = entry.submitEntry();
     if (refTimecodeFrames === null) return;
     const reference = { refTimecodeFrames, refMonotonicMs: tapMs };
-    if (await action.run(() => calibration.calibrateCamera(camera.id, 'offset', reference))) {
-      setAppliedText(entry.text);
-      entry.setText(entry.text);
-    }
+    setIsCalibrated(await action.run(() => calibration.calibrateCamera(camera.id, 'offset', reference)));
+  }
+
+  function handleRestart(): void {
+    entry.clearDigits();
+    setIsCalibrated(false);
   }
 
   const touchDownProps = useTouchDown(handleTap);
+  // The step mounts its own buttons, so the release of the touch that set the clock presses none of them.
+  if (isCalibrated) {
+    return <CalibratedStep restartAction={{ label: t('calibrate.typeAgain'), onPress: handleRestart }} />;
+  }
   return (
-    <CalibrateTab
-      footer={
-        <>
-          {action.errorMessage && <AlertText message={action.errorMessage} />}
-          <Button
-            label={isApplied ? t('calibrate.clockSet') : t('calibrate.setAt', { timecode: entry.text })}
-            icon={isApplied ? 'checkmark' : 'stopwatch-outline'}
-            isDisabled={isApplied || entry.digits === ''}
-            {...touchDownProps}
-          />
-        </>
+    <KeypadTab
+      entry={entry}
+      modeControl={modeControl}
+      errorMessage={action.errorMessage}
+      field={
+        <TimecodeField label={t('calibrate.typedField')} entry={entry}>
+          <Text variant="caption" tone="secondary" align="center">
+            {t('calibrate.typedInstructions')}
+          </Text>
+        </TimecodeField>
       }
-    >
-      {modeControl}
-      <TimecodeField label={t('calibrate.typedField')} entry={entry} />
-      <Text variant="caption" tone={isApplied ? 'ok' : 'secondary'} align="center">
-        {t(isApplied ? 'calibrate.compareWithCamera' : 'calibrate.typedInstructions')}
-      </Text>
-      {isApplied && (
-        <NudgeButtons
-          onNudge={(deltaFrames) => action.run(() => calibration.nudgeOffset(camera.id, deltaFrames))}
+      submitButton={
+        <Button
+          label={t('calibrate.setAt', { timecode: entry.text })}
+          icon="stopwatch-outline"
+          isDisabled={entry.digits === ''}
+          {...touchDownProps}
         />
-      )}
-      <TimecodeKeypad entry={entry} />
-      <Text variant="caption" tone="secondary">
-        {t('calibrate.freeRun')}
-      </Text>
-    </CalibrateTab>
+      }
+    />
   );
 }

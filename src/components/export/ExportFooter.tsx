@@ -25,9 +25,10 @@ function hasMessage(outcome: ExportOutcome | null): outcome is keyof typeof OUTC
 
 interface ExportFooterProps {
   flow: ExportFlow;
+  onDone: () => void;
 }
 
-export function ExportFooter({ flow }: ExportFooterProps): ReactNode {
+export function ExportFooter({ flow, onDone }: ExportFooterProps): ReactNode {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
   const { isPro, remainingExportCount } = useEntitlement();
@@ -39,14 +40,20 @@ export function ExportFooter({ flow }: ExportFooterProps): ReactNode {
 
   const counter = !isPro && <ExportCounter remainingCount={remainingExportCount} />;
   const meter = progress === null ? counter : <ExportProgress progress={progress} />;
-  const button = (
-    <Button
-      label={t('common.export')}
-      icon="share-outline"
-      isBusy={isRunning}
-      isDisabled={formats.length === 0}
-      onPress={flow.startExport}
-    />
+  // After a share the default is to leave, because another export would count again.
+  const isCompleted = outcome === 'completed';
+  const buttons = (
+    <ButtonRow>
+      <Button
+        label={t('common.export')}
+        variant={isCompleted ? 'secondary' : 'primary'}
+        icon="share-outline"
+        isBusy={isRunning}
+        isDisabled={formats.length === 0}
+        onPress={flow.startExport}
+      />
+      {isCompleted && <Button label={t('common.done')} onPress={onDone} />}
+    </ButtonRow>
   );
 
   return (
@@ -59,12 +66,12 @@ export function ExportFooter({ flow }: ExportFooterProps): ReactNode {
       {isLandscape ? (
         <ButtonRow>
           {meter}
-          {button}
+          {buttons}
         </ButtonRow>
       ) : (
         <>
           {meter}
-          {button}
+          {buttons}
         </>
       )}
     </>

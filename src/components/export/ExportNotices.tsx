@@ -20,9 +20,9 @@ export function ExportNotices({ summary }: ExportNoticesProps): ReactNode {
     return isUncalibrated
       ? {
           label: t('exporting.calibrateCamera', { label }),
-          onPress: () => router.push(`/sessions/${id}/calibrate/${label}`),
+          onPress: () => router.navigate(`/sessions/${id}/calibrate/${label}`),
         }
-      : { label: t('exporting.reviewMarkers'), onPress: () => router.push(`/sessions/${id}/markers`) };
+      : { label: t('exporting.reviewMarkers'), onPress: () => router.navigate(`/sessions/${id}/markers`) };
   }
 
   return (

@@ -22,7 +22,7 @@ function getLevelTone(peakDbfs: number): Tone {
 export function LevelMeter(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isCompact, isLandscape } = useLayout();
+  const { isShort } = useLayout();
   const { readoutStore } = useServices().ltc;
   // Selecting rounded values keeps a steady signal from rendering at all.
   const levelDbfs = useStore(readoutStore, ({ peakDbfs }) => Math.max(FLOOR_DBFS, Math.round(peakDbfs)));
@@ -49,7 +49,7 @@ export function LevelMeter(): ReactNode {
         aria-valuemax={0}
         aria-valuenow={levelDbfs}
         aria-valuetext={levelText}
-        style={[styles.segments, (isCompact || isLandscape) && styles.shortSegments]}
+        style={[styles.segments, isShort && styles.shortSegments]}
       >
         {SEGMENT_INDICES.map((index) => (
           <View

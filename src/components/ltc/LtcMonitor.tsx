@@ -6,8 +6,9 @@ import type { Camera, Session } from '../../domain/sessions/types';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { CalibrateTab } from '../calibrate/CalibrateTab';
-import { AlertText, Button, ListGroup, SwitchRow } from '../ui';
-import { FreeRunHint } from './FreeRunHint';
+import { DoneButton } from '../calibrate/DoneButton';
+import { FreeRunHint } from '../calibrate/FreeRunHint';
+import { Button, ButtonRow, ListGroup, SwitchRow } from '../ui';
 import { LevelMeter } from './LevelMeter';
 import { LtcCameraPrompt } from './LtcCameraPrompt';
 import { SignalDetails } from './SignalDetails';
@@ -27,18 +28,18 @@ export function LtcMonitor({ session, camera }: LtcMonitorProps): ReactNode {
   const otherCamera = session.cameras.find(({ id }) => id !== camera.id);
 
   const footer = (
-    <>
-      {action.errorMessage !== null && <AlertText message={action.errorMessage} />}
+    <ButtonRow>
       <Button
         label={t('ltc.stop')}
         variant="secondary"
         onPress={() => action.run(() => ltc.releaseInput(camera.id))}
       />
-    </>
+      <DoneButton />
+    </ButtonRow>
   );
 
   return (
-    <CalibrateTab footer={footer}>
+    <CalibrateTab errorMessage={action.errorMessage} footer={footer}>
       {needsCameraChoice && <LtcCameraPrompt cameras={session.cameras} />}
       <LevelMeter />
       <SignalWarnings sessionRate={session.frameRate} />

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { Session } from '../../domain/sessions/types';
 import { useLtcMismatch } from '../../hooks/useLtcMismatch';
 import { useServices } from '../../hooks/useServices';
-import { NoticeBar } from '../session/NoticeBar';
+import { NoticeBar } from '../ui';
 import { LtcCameraPrompt } from './LtcCameraPrompt';
 
 /** What the Session screen must say about the LTC input: the camera question, else a rate mismatch. */

@@ -10,7 +10,7 @@ import { Icon, Text, Touchable } from '../ui';
 import { MARKER_APPEARANCE } from './markerAppearance';
 
 export const MARKER_ROW_HEIGHT = 52;
-export const MARKER_ROW_WITH_NOTE_HEIGHT = 60;
+const MARKER_ROW_WITH_NOTE_HEIGHT = 60;
 
 const TYPE_COLUMN_WIDTH = 50;
 const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CONTROL_MAX_FONT_SCALE };
@@ -25,10 +25,18 @@ interface MarkerRowProps {
   frameRate: FrameRate;
   /** Shows the labels of the marker's cameras, for a dual session. */
   hasCameraLabels: boolean;
+  /** True when a control beside the row takes part of its width. */
+  isNarrow?: boolean;
   onPress: () => void;
 }
 
-export function MarkerRow({ marker, frameRate, hasCameraLabels, onPress }: MarkerRowProps): ReactNode {
+export function MarkerRow({
+  marker,
+  frameRate,
+  hasCameraLabels,
+  isNarrow = false,
+  onPress,
+}: MarkerRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isCompact, fontScale } = useLayout();
@@ -44,6 +52,11 @@ export function MarkerRow({ marker, frameRate, hasCameraLabels, onPress }: Marke
   const cameras =
     marker.positions.length > 1 ? t('common.bothCameras') : t('common.camera', { label: cameraLabel });
   const label = [marker.type, time, hasCameraLabels && cameras, marker.note].filter(Boolean).join(', ');
+  // Without room beside the timecode, a range's length moves to the second line.
+  const isTight = isNarrow || isCompact || fontScale > 1;
+  const subtitle = [isTight && marker.type === 'RANGE' && rangeLength, marker.note.replace(/\s+/g, ' ')]
+    .filter(Boolean)
+    .join(' · ');
   const typeWidth = TYPE_COLUMN_WIDTH * Math.min(fontScale, CONTROL_MAX_FONT_SCALE);
 
   return (
@@ -59,11 +72,11 @@ export function MarkerRow({ marker, frameRate, hasCameraLabels, onPress }: Marke
       </Text>
       <View style={styles.details}>
         <Text {...SINGLE_LINE} adjustsFontSizeToFit variant={isCompact ? 'monoSmall' : 'mono'}>
-          {time}
+          {isTight ? timecode : time}
         </Text>
-        {marker.note !== '' && (
+        {subtitle !== '' && (
           <Text {...SINGLE_LINE} variant="caption" tone="secondary">
-            {marker.note.replace(/\s+/g, ' ')}
+            {subtitle}
           </Text>
         )}
       </View>
@@ -72,7 +85,7 @@ export function MarkerRow({ marker, frameRate, hasCameraLabels, onPress }: Marke
           {marker.positions.map((position) => position.cameraLabel).join(' ')}
         </Text>
       )}
-      {!isCompact && <Icon name="chevron-forward" size={16} />}
+      {!isTight && <Icon name="chevron-forward" size={16} />}
     </Touchable>
   );
 }

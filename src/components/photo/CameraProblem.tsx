@@ -41,7 +41,6 @@ export function CameraProblem({ problem }: { problem: Problem }): ReactNode {
     },
     denied: {
       label: t('common.openSettings'),
-      icon: 'settings-outline',
       onPress: () => device.openSystemSettings(),
     },
     cameraUnavailable: retryAction,

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { TimecodeCandidates } from '../../domain/photo';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCalibrateTarget } from '../../hooks/useCalibrateTarget';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useRejectionReason } from '../../hooks/useRejectionReason';
 import { useServices } from '../../hooks/useServices';
+import { formatFrameRate } from '../../i18n/formatters';
 import { CalibrateTab } from '../calibrate/CalibrateTab';
 import { EmptyState } from '../ui';
 
@@ -18,7 +18,6 @@ interface NoTimecodeFoundProps {
 
 export function NoTimecodeFound({ candidates, onType }: NoTimecodeFoundProps): ReactNode {
   const { t } = useTranslation();
-  const { formatFrameRate } = useFormatters();
   const { photo } = useServices();
   const { frameRate } = useCalibrateTarget().session;
   const rejectedValue = candidates?.rejectedValues[0];

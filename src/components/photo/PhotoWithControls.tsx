@@ -10,8 +10,8 @@ export function PhotoWithControls({
   photoUri,
   children,
 }: PropsWithChildren<{ photoUri: string }>): ReactNode {
-  const { isCompact, isLandscape } = useLayout();
-  const gap = isCompact || isLandscape ? SPACING.sm : SPACING.md;
+  const { isShort, isLandscape } = useLayout();
+  const gap = isShort ? SPACING.sm : SPACING.md;
   return (
     <View style={[styles.layout, isLandscape && styles.columns, { gap }]}>
       <FrozenPhoto photoUri={photoUri} />

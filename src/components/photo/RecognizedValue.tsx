@@ -28,7 +28,7 @@ export function RecognizedValue({
 }: RecognizedValueProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isCompact, isLandscape } = useLayout();
+  const { isShort } = useLayout();
   const { frameRate } = useCalibrateTarget().session;
   const labels = candidates.frameCounts.map((frameCount) => formatTimecode(frameCount, frameRate));
   // The rejected value may be the real timecode at another rate, and the valid one only a duration.
@@ -44,7 +44,7 @@ export function RecognizedValue({
         onPress={onEdit}
         style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.accent.text }]}
       >
-        <TimecodeText text={timecodeText} fontSize={isCompact || isLandscape ? 26 : 34} />
+        <TimecodeText text={timecodeText} fontSize={isShort ? 26 : 34} />
         <Icon name="create-outline" size={22} tone="accent" />
       </Touchable>
       {labels.length > 1 && (
@@ -57,8 +57,8 @@ export function RecognizedValue({
         />
       )}
       {reason !== null && <Banner message={t('photo.alsoRejected', { value: rejectedValue, reason })} />}
-      <Text variant="caption" tone="secondary">
-        {t('photo.shutterNote')} {!isLandscape && t('calibrate.freeRun')}
+      <Text variant="caption" tone="secondary" align="center">
+        {t('photo.shutterNote')}
       </Text>
     </>
   );

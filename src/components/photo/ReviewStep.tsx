@@ -10,7 +10,7 @@ import { useTimecodeEntry } from '../../hooks/useTimecodeEntry';
 import { CalibrateTab } from '../calibrate/CalibrateTab';
 import { TimecodeField } from '../timecode/TimecodeField';
 import { TimecodeKeypad } from '../timecode/TimecodeKeypad';
-import { AlertText, Button, ButtonRow } from '../ui';
+import { Button, ButtonRow } from '../ui';
 import { NoTimecodeFound } from './NoTimecodeFound';
 import { PhotoWithControls } from './PhotoWithControls';
 import { RecognizedValue } from './RecognizedValue';
@@ -43,19 +43,17 @@ export function ReviewStep({ photoUri, candidates }: ReviewStepProps): ReactNode
   }
   return (
     <CalibrateTab
+      errorMessage={action.errorMessage}
       footer={
-        <>
-          {action.errorMessage && <AlertText message={action.errorMessage} />}
-          <ButtonRow>
-            <Button label={t('photo.retake')} variant="secondary" onPress={photo.discardPhoto} />
-            <Button
-              label={t('common.confirm')}
-              isDisabled={entry.digits === ''}
-              isBusy={action.isBusy}
-              onPress={handleConfirm}
-            />
-          </ButtonRow>
-        </>
+        <ButtonRow>
+          <Button label={t('photo.retake')} variant="secondary" onPress={photo.discardPhoto} />
+          <Button
+            label={t('common.confirm')}
+            isDisabled={entry.digits === ''}
+            isBusy={action.isBusy}
+            onPress={handleConfirm}
+          />
+        </ButtonRow>
       }
     >
       <PhotoWithControls photoUri={photoUri}>

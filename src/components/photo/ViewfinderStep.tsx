@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ViewfinderHandle } from '../../adapters/camera/types';
 import { useCalibrateTarget } from '../../hooks/useCalibrateTarget';
-import { useLayout } from '../../hooks/useLayout';
 import { useAdapters, useServices } from '../../hooks/useServices';
 import { RADII } from '../../theme';
 import { CalibrateTab } from '../calibrate/CalibrateTab';
+import { FreeRunHint } from '../calibrate/FreeRunHint';
 import { Button, Text } from '../ui';
 import { PhotoFrame } from './PhotoFrame';
 import { MAX_ZOOM_LEVEL, ZoomControl } from './ZoomControl';
@@ -17,7 +17,6 @@ const CAMERA_START_TIMEOUT_MS = 10_000;
 
 export function ViewfinderStep({ isCapturing }: { isCapturing: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { isLandscape } = useLayout();
   const { Viewfinder } = useAdapters();
   const { photo } = useServices();
   const { session } = useCalibrateTarget();
@@ -59,9 +58,10 @@ export function ViewfinderStep({ isCapturing }: { isCapturing: boolean }): React
         </View>
         <ZoomControl zoomLevel={zoomLevel} onChange={setZoomLevel} />
       </PhotoFrame>
-      <Text variant="caption" tone="secondary">
-        {t('photo.aimInstructions')} {!isLandscape && t('calibrate.freeRun')}
+      <Text variant="caption" tone="secondary" align="center">
+        {t('photo.aimInstructions')}
       </Text>
+      <FreeRunHint />
     </CalibrateTab>
   );
 }

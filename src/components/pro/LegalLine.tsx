@@ -8,7 +8,7 @@ import { Text, Touchable } from '../ui';
 
 function LegalLink({ label, href }: { label: string; href: Href }): ReactNode {
   return (
-    <Touchable role="link" aria-label={label} onPress={() => router.push(href)} style={styles.link}>
+    <Touchable role="link" aria-label={label} onPress={() => router.navigate(href)} style={styles.link}>
       <Text variant="caption" tone="secondary" style={styles.linkLabel}>
         {label}
       </Text>

@@ -15,8 +15,7 @@ interface PaywallHeroProps {
 /** In landscape the header carries the title, which keeps the price in view. */
 export function PaywallHero({ isPro, remainingExportCount }: PaywallHeroProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, isLandscape } = useLayout();
-  const isShort = isCompact || isLandscape;
+  const { isCompact, isShort, isLandscape } = useLayout();
 
   function getMessage(): string {
     if (isPro) return t('pro.activeMessage');

@@ -20,7 +20,7 @@ export function HomeHeader(): ReactNode {
       >
         {t('common.appName')}
       </Text>
-      <Touchable onPress={() => router.push('/pro')} style={styles.plan}>
+      <Touchable onPress={() => router.navigate('/pro')} style={styles.plan}>
         {isPro ? (
           <Badge tone="accent" icon="infinite" label={t('projects.proBadge')} />
         ) : (
@@ -33,7 +33,7 @@ export function HomeHeader(): ReactNode {
       <IconButton
         icon="settings-outline"
         label={t('settings.title')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </View>
   );

@@ -18,8 +18,8 @@ export function NewProjectDialog({ isVisible, onClose }: NewProjectDialogProps):
   async function handleSubmit(nameText: string): Promise<void> {
     const projectId = await projects.createProject(nameText);
     onClose();
-    router.push(`/projects/${projectId}`);
-    router.push(`/projects/${projectId}/new-session`);
+    router.navigate(`/projects/${projectId}`);
+    router.navigate(`/projects/${projectId}/new-session`);
   }
 
   return (

@@ -22,7 +22,7 @@ export function RecordingCard({ session }: RecordingCardProps): ReactNode {
     <Card tone="ng" isPadded={false}>
       <Touchable
         aria-label={title}
-        onPress={() => router.push(`/sessions/${session.id}`)}
+        onPress={() => router.navigate(`/sessions/${session.id}`)}
         style={styles.content}
         pressedStyle={{ backgroundColor: colors.control }}
       >

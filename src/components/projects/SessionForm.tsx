@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, validateName } from '../../domain/sessions';
 import type { SessionDraft } from '../../domain/sessions/types';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { Banner, Button, Dialog, Screen, TextField } from '../ui';
+import { Banner, Button, DiscardDialog, Screen, TextField } from '../ui';
 import { SessionFormatFields } from './SessionFormatFields';
 
 interface SessionFormProps {
@@ -72,15 +72,7 @@ export function SessionForm({
       {frameRateWarning && draft.frameRate !== originalDraft.frameRate ? (
         <Banner message={frameRateWarning} />
       ) : null}
-      <Dialog
-        isVisible={discardGuard.isConfirming}
-        title={t('projects.discardTitle')}
-        confirmLabel={t('projects.discard')}
-        cancelLabel={t('projects.keepEditing')}
-        isDestructive
-        onConfirm={discardGuard.confirmDiscard}
-        onCancel={discardGuard.cancelDiscard}
-      />
+      <DiscardDialog guard={discardGuard} />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export function SessionMenu({ session, onClose }: SessionMenuProps): ReactNode {
 
   function openRoute(routeName: 'markers' | 'edit'): void {
     onClose();
-    router.push(`/sessions/${session.id}/${routeName}`);
+    router.navigate(`/sessions/${session.id}/${routeName}`);
   }
 
   return (

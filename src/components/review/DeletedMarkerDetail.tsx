@@ -35,12 +35,8 @@ export function DeletedMarkerDetail({ header, marker, frameRate }: DeletedMarker
       <Banner icon="trash-outline" message={t('markers.isDeleted')} />
       <MarkerTimeCard marker={marker} frameRate={frameRate} />
       <ListGroup>
-        <ListRow
-          {...MARKER_APPEARANCE[marker.type]}
-          title={marker.type}
-          titleVariant="bodyStrong"
-          subtitle={marker.note}
-        />
+        <ListRow {...MARKER_APPEARANCE[marker.type]} title={marker.type} titleVariant="bodyStrong" />
+        {marker.note !== '' && <ListRow title={marker.note} />}
       </ListGroup>
     </Screen>
   );

@@ -81,7 +81,8 @@ export function MarkerList({ markers, session, emptyState, renderAction, ref }: 
               marker={marker}
               frameRate={session.frameRate}
               hasCameraLabels={session.cameraMode === 'dual'}
-              onPress={() => router.push(`/markers/${marker.id}`)}
+              isNarrow={renderAction !== undefined}
+              onPress={() => router.navigate(`/markers/${marker.id}`)}
             />
           </View>
           {renderAction?.(marker)}

@@ -10,7 +10,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useNoteDraft } from '../../hooks/useNoteDraft';
 import { SPACING } from '../../theme';
-import { Button, Chip, Dialog, TextField } from '../ui';
+import { Button, Chip, DiscardDialog, TextField } from '../ui';
 
 const PHRASE_NAMES = ['focus', 'boom', 'noise', 'performance', 'falseStart'] as const;
 
@@ -60,16 +60,7 @@ export function NoteEditor({ marker, autoFocus }: NoteEditorProps): ReactNode {
           );
         })}
       </View>
-      <Dialog
-        isVisible={discardGuard.isConfirming}
-        title={t('markers.unsavedTitle')}
-        message={t('markers.unsavedMessage')}
-        confirmLabel={t('markers.discard')}
-        cancelLabel={t('markers.keepEditing')}
-        isDestructive
-        onConfirm={discardGuard.confirmDiscard}
-        onCancel={discardGuard.cancelDiscard}
-      />
+      <DiscardDialog guard={discardGuard} message={t('markers.unsavedMessage')} />
     </View>
   );
 }

@@ -41,7 +41,10 @@ export function MarkerButton({ type, openRangeSinceMs, onTap }: MarkerButtonProp
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isCompact, isWide } = useLayout();
-  const touchDownProps = useTouchDown((tapMs) => onTap(type, tapMs));
+  const touchDownProps = useTouchDown((tapMs, touchCount) => {
+    // `useExtraTouches` marks every touch that is not alone on the screen.
+    if (touchCount <= 1) onTap(type, tapMs);
+  });
   const { icon, tone } = MARKER_APPEARANCE[type];
   const { text, tint, border, fill, onFill } = colors[tone];
   const isEndButton = openRangeSinceMs !== null;
@@ -64,8 +67,8 @@ export function MarkerButton({ type, openRangeSinceMs, onTap }: MarkerButtonProp
               color={color}
               style={[
                 styles.label,
-                isWide && styles.wideLabel,
                 (isCompact || isEndButton) && styles.smallLabel,
+                isWide && styles.wideLabel,
               ]}
             >
               {label}

@@ -16,6 +16,10 @@ import { SlideIn } from './SlideIn';
 /** The strip draws this many of the newest markers, so that its cost does not grow with the session. */
 const STRIP_MARKER_COUNT = 30;
 
+const HEADER_HEIGHT = 24;
+/** In less height than this, the list would show a row cut through its text. */
+const MIN_LIST_HEIGHT = 44;
+
 function RecentStrip({ sessionId }: { sessionId: string }): ReactNode {
   const { data } = useQuery(sessionId, ({ markers }) =>
     markers.listStripMarkers(sessionId, STRIP_MARKER_COUNT),
@@ -51,11 +55,12 @@ export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactN
   const { clock } = useServices();
   const isMotionReduced = useReducedMotion();
   const [mountedMs] = useState(clock.getNowMs);
+  const [height, setHeight] = useState(Infinity);
   const { id, markerCount: count } = session;
   const allMarkersLink = (
     <Touchable
       aria-label={t('session.allMarkersLabel', { count })}
-      onPress={() => router.push(`/sessions/${id}/markers`)}
+      onPress={() => router.navigate(`/sessions/${id}/markers`)}
       // It grows downwards only, so that it never takes a touch from the marker buttons above it.
       hitSlop={{ bottom: 20, left: SPACING.lg }}
       style={styles.link}
@@ -67,12 +72,21 @@ export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactN
   );
 
   return (
-    <View style={styles.container}>
-      <SectionHeader title={t('session.recent')} trailing={allMarkersLink} style={styles.header} />
-      {count === 0 && <NoMarkers />}
+    <View style={styles.container} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      {count === 0 && height >= MIN_LIST_HEIGHT && <NoMarkers />}
+      {count > 0 && height >= HEADER_HEIGHT && (
+        <SectionHeader title={t('session.recent')} trailing={allMarkersLink} style={styles.header} />
+      )}
       {count > 0 && hasStrip && <RecentStrip sessionId={id} />}
       {count > 0 && (
-        <Card isPadded={false} style={[styles.list, hasStrip && styles.listBelowStrip]}>
+        <Card
+          isPadded={false}
+          style={[
+            styles.list,
+            hasStrip && styles.listBelowStrip,
+            height < HEADER_HEIGHT + MIN_LIST_HEIGHT && styles.hidden,
+          ]}
+        >
           <ScrollView>
             {session.recentMarkers.map((marker, index) => (
               <SlideIn
@@ -84,7 +98,7 @@ export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactN
                   marker={marker}
                   frameRate={session.frameRate}
                   hasCameraLabels={session.cameraMode === 'dual'}
-                  onPress={() => router.push(`/markers/${marker.id}`)}
+                  onPress={() => router.navigate(`/markers/${marker.id}`)}
                 />
               </SlideIn>
             ))}
@@ -98,8 +112,9 @@ export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactN
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.xs, overflow: 'hidden' },
   header: { zIndex: 1 },
-  link: { minHeight: 24, minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
+  link: { minHeight: HEADER_HEIGHT, minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
   empty: { flex: 1, justifyContent: 'center', gap: 2 },
   list: { flexShrink: 1 },
+  hidden: { display: 'none' },
   listBelowStrip: { marginTop: SPACING.sm },
 });

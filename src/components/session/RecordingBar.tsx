@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Session } from '../../domain/sessions/types';
 import { formatDuration } from '../../domain/timecode';
 import type { Action } from '../../hooks/useAction';
+import { useLayout } from '../../hooks/useLayout';
 import { useRecordingSession } from '../../hooks/useLiveSession';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
@@ -31,6 +32,7 @@ interface RecordingBarProps {
 export function RecordingBar({ session, isDense, action }: RecordingBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isLandscape } = useLayout();
   const { recording } = useServices();
   const recordingSession = useRecordingSession();
   const [interruptedName, setInterruptedName] = useState<string | null>(null);
@@ -52,10 +54,12 @@ export function RecordingBar({ session, isDense, action }: RecordingBarProps): R
     <Card
       isPadded={false}
       tone={isRecording ? 'ng' : undefined}
-      style={[styles.bar, isDense && styles.denseBar]}
+      style={[styles.bar, isDense && styles.denseBar, isLandscape && styles.landscapeBar]}
     >
-      <View style={[styles.dot, { backgroundColor: isRecording ? colors.ng.text : colors.secondaryText }]} />
       <View style={styles.state}>
+        <View
+          style={[styles.dot, { backgroundColor: isRecording ? colors.ng.text : colors.secondaryText }]}
+        />
         <Text {...SINGLE_LINE} variant="bodyStrong" style={styles.label}>
           {t(isRecording ? 'session.recording' : 'session.notRecording')}
         </Text>
@@ -90,8 +94,10 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
   },
   denseBar: { padding: 0, paddingLeft: SPACING.md },
+  // The marker buttons are on the right, and Stop stays away from them.
+  landscapeBar: { flexDirection: 'row-reverse', paddingLeft: 0, gap: SPACING.lg },
   denseButton: { borderRadius: 0, borderWidth: 0, paddingHorizontal: SPACING.lg },
   dot: { width: 12, height: 12, borderRadius: 6 },
-  state: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  state: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ interface SessionUnavailableProps {
 
 export function SessionUnavailable({ failure, onRetry }: SessionUnavailableProps): ReactNode {
   return (
-    <Screen body="fixed" header={<ScreenHeader fallbackHref="/" />}>
+    <Screen header={<ScreenHeader fallbackHref="/" />}>
       {failure ? <ErrorState error={failure.error} onRetry={onRetry} /> : <LoadingState />}
     </Screen>
   );

@@ -41,7 +41,7 @@ function ToastContent({ markingAction, frameRate, action }: UndoToastProps): Rea
 
   function handleAddNote(): void {
     marking.dismissAction(markingAction);
-    router.push(`/markers/${marker.id}?focus=note`);
+    router.navigate(`/markers/${marker.id}?focus=note`);
   }
 
   return (

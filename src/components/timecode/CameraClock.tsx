@@ -6,7 +6,8 @@ import type { FrameRate } from '../../domain/timecode';
 import { SPACING } from '../../theme';
 import { CameraTag, Icon } from '../ui';
 import { RunningTimecode } from './RunningTimecode';
-import { SyncBadge, SyncStatus } from './SyncStatus';
+import { SyncBadge } from './SyncBadge';
+import { SyncStatus } from './SyncStatus';
 
 interface CameraClockProps {
   camera: Camera;

@@ -13,12 +13,14 @@ const INPUT_PREFIX = ' ';
 interface TimecodeFieldProps {
   label: string;
   entry: TimecodeEntryControls;
+  /** A hint below the field. The entry's error replaces it. */
+  children?: ReactNode;
 }
 
 /** Shows the entry. A transparent input over it takes a paste and a hardware keyboard. */
-export function TimecodeField({ label, entry }: TimecodeFieldProps): ReactNode {
+export function TimecodeField({ label, entry, children }: TimecodeFieldProps): ReactNode {
   const { colors } = useTheme();
-  const { isCompact, isLandscape } = useLayout();
+  const { isShort } = useLayout();
   const inputText = INPUT_PREFIX + entry.digits;
 
   function handleChangeText(text: string): void {
@@ -41,12 +43,7 @@ export function TimecodeField({ label, entry }: TimecodeFieldProps): ReactNode {
           },
         ]}
       >
-        <TimecodeText
-          aria-hidden
-          testID="timecode-entry"
-          text={entry.text}
-          fontSize={isCompact || isLandscape ? 26 : 34}
-        />
+        <TimecodeText aria-hidden testID="timecode-entry" text={entry.text} fontSize={isShort ? 26 : 34} />
         <TextInput
           aria-label={`${label}, ${entry.text}`}
           value={inputText}
@@ -57,10 +54,11 @@ export function TimecodeField({ label, entry }: TimecodeFieldProps): ReactNode {
           autoComplete="off"
           spellCheck={false}
           caretHidden
+          allowFontScaling={false}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {entry.errorMessage && <AlertText message={entry.errorMessage} />}
+      {entry.errorMessage ? <AlertText message={entry.errorMessage} align="center" /> : children}
     </View>
   );
 }

@@ -8,6 +8,9 @@ import type { TimecodeEntryControls } from '../../hooks/useTimecodeEntry';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
+/** In a lower window, four rows would leave no room for the value. */
+const TALL_MIN_WINDOW_HEIGHT = 800;
+
 /** 'modifier' is the sign key of an offset, and the 00 key of a timecode. */
 const TALL_ROWS = [
   ['1', '2', '3'],
@@ -51,8 +54,8 @@ function Key({ label, glyphs, onPress, onLongPress }: KeyProps): ReactNode {
 
 export function TimecodeKeypad({ entry }: { entry: TimecodeEntryControls }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, isLandscape } = useLayout();
-  const isShort = isCompact || isLandscape;
+  const { height, isShort } = useLayout();
+  const isTall = height >= TALL_MIN_WINDOW_HEIGHT;
   const gap = isShort ? SPACING.xs : SPACING.sm;
 
   function getKeyProps(name: string): KeyProps {
@@ -68,9 +71,9 @@ export function TimecodeKeypad({ entry }: { entry: TimecodeEntryControls }): Rea
   }
 
   return (
-    <View style={[!isShort && styles.tallKeypad, { gap }]}>
-      {(isShort ? SHORT_ROWS : TALL_ROWS).map((row) => (
-        <View key={row.join()} style={[styles.row, { gap }]}>
+    <View style={{ gap }}>
+      {(isTall ? TALL_ROWS : SHORT_ROWS).map((row) => (
+        <View key={row.join()} style={[styles.row, !isShort && styles.tallRow, { gap }]}>
           {row.map((name) => (
             <Key key={name} {...getKeyProps(name)} />
           ))}
@@ -81,8 +84,8 @@ export function TimecodeKeypad({ entry }: { entry: TimecodeEntryControls }): Rea
 }
 
 const styles = StyleSheet.create({
-  tallKeypad: { flexGrow: 1, maxHeight: 260 },
-  row: { flexGrow: 1, flexDirection: 'row' },
+  row: { flexDirection: 'row' },
+  tallRow: { height: 50 },
   key: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,

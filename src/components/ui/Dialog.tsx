@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { AlertText } from './AlertText';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -11,12 +11,13 @@ interface DialogContentProps {
   title: string;
   message?: string;
   errorMessage?: string | null;
-  /** Without `confirmLabel`, the dialog has only its cancel button. */
-  confirmLabel?: string;
+  confirmLabel: string;
   cancelLabel?: string;
+  /** The filled button, which comes last. */
+  defaultButton?: 'confirm' | 'cancel';
   isDestructive?: boolean;
   isBusy?: boolean;
-  onConfirm?: () => void;
+  onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
 }
@@ -28,6 +29,7 @@ export function DialogContent({
   errorMessage,
   confirmLabel,
   cancelLabel,
+  defaultButton = 'confirm',
   isDestructive = false,
   isBusy,
   onConfirm,
@@ -35,6 +37,15 @@ export function DialogContent({
   children,
 }: DialogContentProps): ReactNode {
   const { t } = useTranslation();
+  const cancelProps: ButtonProps = { label: cancelLabel ?? t('common.cancel'), onPress: onCancel };
+  const confirmProps: ButtonProps = {
+    label: confirmLabel,
+    tone: isDestructive ? 'ng' : 'accent',
+    isBusy,
+    onPress: onConfirm,
+  };
+  const [otherProps, defaultProps] =
+    defaultButton === 'confirm' ? [cancelProps, confirmProps] : [confirmProps, cancelProps];
   return (
     <View style={styles.content}>
       <Text role="heading" variant="title">
@@ -48,21 +59,8 @@ export function DialogContent({
       {children}
       {errorMessage ? <AlertText message={errorMessage} /> : null}
       <View style={styles.buttons}>
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="secondary"
-          onPress={onCancel}
-          style={styles.button}
-        />
-        {confirmLabel ? (
-          <Button
-            label={confirmLabel}
-            tone={isDestructive ? 'ng' : 'accent'}
-            isBusy={isBusy}
-            onPress={onConfirm}
-            style={styles.button}
-          />
-        ) : null}
+        <Button {...otherProps} variant="secondary" style={styles.button} />
+        <Button {...defaultProps} style={styles.button} />
       </View>
     </View>
   );
@@ -87,7 +85,7 @@ export function Dialog({ isVisible, ...contentProps }: DialogProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { padding: 20, gap: SPACING.md },
-  // Labels that do not fit side by side stack, with the confirm button on top.
+  // Labels that do not fit side by side stack, with the default button on top.
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING.sm, marginTop: SPACING.sm },
   button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

@@ -26,13 +26,13 @@ export function EmptyState({
   primaryAction,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
-  const { isCompact, isLandscape } = useLayout();
+  const { isShort, isLandscape } = useLayout();
   const primaryButton = primaryAction && <Button {...primaryAction} />;
   const secondaryButton = secondaryAction && <Button {...secondaryAction} variant="secondary" />;
   return (
     <View style={styles.state}>
       <View style={styles.explanation}>
-        <IconTile icon={icon} tone={tone} size={isCompact || isLandscape ? 48 : 72} />
+        <IconTile icon={icon} tone={tone} size={isShort ? 48 : 72} />
         <Text role="heading" variant="title" align="center" style={styles.title}>
           {title}
         </Text>

@@ -8,6 +8,17 @@ import { EmptyState } from './EmptyState';
 
 const NOT_FOUND_CODES = ['projectNotFound', 'sessionNotFound', 'markerNotFound'] as const;
 
+const APPEARANCES = {
+  notFound: { icon: 'trash-outline', tone: 'keep', titleKey: 'missingTitle' },
+  outdated: { icon: 'arrow-up-circle-outline', tone: 'keep', titleKey: 'updateTitle' },
+  failed: { icon: 'alert-circle-outline', tone: 'ng', titleKey: 'errorTitle' },
+} as const;
+
+function getErrorKind(error: unknown): keyof typeof APPEARANCES {
+  if (NOT_FOUND_CODES.some((code) => hasErrorCode(error, code))) return 'notFound';
+  return hasErrorCode(error, 'databaseTooNew') ? 'outdated' : 'failed';
+}
+
 interface ErrorStateProps {
   error: unknown;
   /** Not offered for a deleted item, which a retry cannot bring back. */
@@ -29,17 +40,19 @@ export function ErrorState({
 }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isNotFound = NOT_FOUND_CODES.some((code) => hasErrorCode(error, code));
+  const errorKind = getErrorKind(error);
+  const { icon, tone, titleKey } = APPEARANCES[errorKind];
 
   const actions: ButtonAction[] = [];
-  if (onRetry && !isNotFound) actions.push({ label: t('common.retry'), icon: 'refresh', onPress: onRetry });
+  if (onRetry && errorKind !== 'notFound')
+    actions.push({ label: t('common.retry'), icon: 'refresh', onPress: onRetry });
   if (canGoHome) actions.push({ label: t('common.goHome'), icon: 'home-outline', onPress: onGoHome });
 
   return (
     <EmptyState
-      icon={isNotFound ? 'trash-outline' : 'alert-circle-outline'}
-      tone={isNotFound ? 'keep' : 'ng'}
-      title={isNotFound ? t('common.missingTitle') : t('common.errorTitle')}
+      icon={icon}
+      tone={tone}
+      title={t(`common.${titleKey}`)}
       message={getErrorMessage(error)}
       primaryAction={actions[0]}
       secondaryAction={actions[1]}

@@ -46,7 +46,12 @@ export function Overlay({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // Touch events bubble through the React tree, and would reach the screen below.
+        onTouchStart={(event) => event.stopPropagation()}
+        style={[styles.fill, { backgroundColor: colors.scrim }]}
+      >
         {isBackdropDismissible && (
           <Touchable
             aria-hidden

@@ -5,6 +5,7 @@ import {
   StyleSheet,
   View,
   type StyleProp,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +13,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { READABLE_WIDTH, SPACING } from '../../theme';
 import { FAB_SIZE } from './Fab';
 
-interface ScreenProps {
+interface ScreenProps extends Pick<ViewProps, 'onTouchStart'> {
   header?: ReactNode;
   /**
    * - `scroll`: the children scroll when they overflow.
@@ -36,6 +37,7 @@ export function Screen({
   fab,
   isFullWidth = false,
   contentStyle,
+  onTouchStart,
   children,
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
@@ -47,6 +49,7 @@ export function Screen({
 
   return (
     <View
+      onTouchStart={onTouchStart}
       style={[
         styles.fill,
         {

@@ -25,10 +25,10 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, isLandscape } = useLayout();
+  const { isShort } = useLayout();
   const goBack = useGoBack(fallbackHref);
   return (
-    <View style={[styles.header, (isCompact || isLandscape) && styles.shortHeader]}>
+    <View style={[styles.header, isShort && styles.shortHeader]}>
       <IconButton
         icon={navigation === 'back' ? 'chevron-back' : 'close'}
         label={t(`common.${navigation}`)}
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   shortHeader: { minHeight: 48 },
-  titles: { flex: 1, marginLeft: SPACING.xs },
+  titles: { flex: 1, marginHorizontal: SPACING.xs },
 });

@@ -60,7 +60,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.accessibilityLabel ?? option.label}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { width: segmentWidth }]}
+            style={[styles.segment, isDisabled && isSelected && styles.fixedValue, { width: segmentWidth }]}
           >
             <View style={[styles.highlight, isSelected && { backgroundColor: colors.accent.tint }]}>
               {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
@@ -85,6 +85,8 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: RADII.md, borderWidth: 1 },
   segment: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, padding: 2 },
+  // A disabled control still has to show its value.
+  fixedValue: { opacity: 1 },
   highlight: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { MONO_FONT_FAMILY, MONO_GLYPH_WIDTH_RATIO } from '../../theme';
 import { getForegroundColor, type ForegroundTone } from './foregroundColor';
 
-export const TIMECODE_LINE_HEIGHT_RATIO = 1.2;
+const TIMECODE_LINE_HEIGHT_RATIO = 1.2;
 
 const TIMECODE_LENGTH = 'hh:mm:ss:ff'.length;
 const FRAMES_FIELD_LENGTH = ':ff'.length;

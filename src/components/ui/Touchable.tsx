@@ -21,7 +21,7 @@ export function Touchable({
       android_disableSound
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && pressedStyle]}
     />
   );
 }

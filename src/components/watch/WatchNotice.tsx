@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { NoticeBar } from '../session/NoticeBar';
+import { NoticeBar } from '../ui';
 
 /** Tells the user about watch taps that have no marker. Renders nothing when there are none. */
 export function WatchNotice(): ReactNode {

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,35 +6,32 @@ import { BleProblemNotice } from '../../components/ble/BleProblemNotice';
 import { NearbyDeviceList } from '../../components/ble/NearbyDeviceList';
 import { SelectedDeviceCard } from '../../components/ble/SelectedDeviceCard';
 import { CalibrateTab } from '../../components/calibrate/CalibrateTab';
-import { AlertText, Banner, Button, EmptyState, LoadingState, Text } from '../../components/ui';
+import { DoneButton } from '../../components/calibrate/DoneButton';
+import { FreeRunHint } from '../../components/calibrate/FreeRunHint';
+import { Banner, Button, ButtonRow, EmptyState, LoadingState, Text } from '../../components/ui';
 import { useBleTab } from '../../hooks/useBleTab';
 import { useCalibrateTarget } from '../../hooks/useCalibrateTarget';
-import { useLayout } from '../../hooks/useLayout';
 
 export function BleTab(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const { session, camera } = useCalibrateTarget();
-  const { isLandscape } = useLayout();
   const model = useBleTab();
   const { problem, selectedDevice, listedDevices, hasFoundNothing, errorMessage } = model;
   const ltcAction = {
     label: t('ble.useLtc'),
     onPress: () => router.navigate(`/sessions/${session.id}/calibrate/${camera.label}/ltc`),
   };
-  const footer = (errorMessage || selectedDevice) && (
-    <>
-      {errorMessage && <AlertText message={errorMessage} />}
-      {selectedDevice && (
-        <Button label={t('ble.disconnect')} variant="secondary" onPress={model.disconnectDevice} />
-      )}
-    </>
+  const footer = selectedDevice && (
+    <ButtonRow>
+      <Button label={t('ble.disconnect')} variant="secondary" onPress={model.disconnectDevice} />
+      <DoneButton />
+    </ButtonRow>
   );
 
   if (model.isStarting) return <LoadingState message={t('ble.starting')} />;
   if (problem !== null && selectedDevice === null) {
     return (
-      <CalibrateTab footer={footer}>
+      <CalibrateTab errorMessage={errorMessage} footer={footer}>
         <BleProblemNotice
           problem={problem}
           variant="full"
@@ -46,7 +43,7 @@ export function BleTab(): ReactNode {
   }
   if (hasFoundNothing && listedDevices.length === 0) {
     return (
-      <CalibrateTab footer={footer}>
+      <CalibrateTab errorMessage={errorMessage} footer={footer}>
         <EmptyState
           icon="search"
           title={t('ble.noneFound.title')}
@@ -59,7 +56,7 @@ export function BleTab(): ReactNode {
 
   // The key scrolls a newly selected device into view.
   return (
-    <CalibrateTab key={selectedDevice?.input.deviceId} footer={footer}>
+    <CalibrateTab key={selectedDevice?.input.deviceId} errorMessage={errorMessage} footer={footer}>
       {problem && (
         <BleProblemNotice
           problem={problem}
@@ -87,13 +84,9 @@ export function BleTab(): ReactNode {
         />
       )}
       {problem === null && <NearbyDeviceList devices={listedDevices} onSelect={model.selectDevice} />}
-      {!isLandscape && (
-        <Text variant="caption" tone="secondary">
-          {t('calibrate.freeRun')}
-        </Text>
-      )}
+      <FreeRunHint />
       {selectedDevice === null && (
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" align="center">
           {t('ble.supportedDevices')}
         </Text>
       )}

@@ -4,14 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CalibrateClock } from '../../components/calibrate/CalibrateClock';
 import { CorrectionOffer } from '../../components/calibrate/CorrectionOffer';
+import { FreeRunHint } from '../../components/calibrate/FreeRunHint';
 import { SessionUnavailable } from '../../components/session/SessionUnavailable';
-import { CameraClock } from '../../components/timecode/CameraClock';
-import { Card, Screen, ScreenHeader, SegmentedControl, Text } from '../../components/ui';
+import { Screen, ScreenHeader, SegmentedControl } from '../../components/ui';
 import { CalibrateContext } from '../../contexts/CalibrateContext';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
 import { useActiveSession, useOpenedSession } from '../../hooks/useLiveSession';
+import { formatFrameRate } from '../../i18n/formatters';
 import { SPACING } from '../../theme';
 import { NotFoundScreen } from '../NotFoundScreen';
 
@@ -32,8 +33,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function CalibrateScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatFrameRate } = useFormatters();
-  const { isCompact, isLandscape } = useLayout();
+  const { isShort, isLandscape } = useLayout();
   const { sessionId, cameraLabel } = useLocalSearchParams<{ sessionId: string; cameraLabel: string }>();
   const { session, failure, retry } = useOpenedSession(sessionId);
   const isActiveSession = useActiveSession()?.id === sessionId;
@@ -46,31 +46,20 @@ export function CalibrateScreen(): ReactNode {
     <Screen
       body="fixed"
       isFullWidth={isLandscape}
-      contentStyle={[isCompact && styles.compactBody, isLandscape && styles.columns]}
+      contentStyle={[isShort && styles.shortBody, isLandscape && styles.columns]}
       header={
         <ScreenHeader
           navigation="close"
           title={t('calibrate.title', { label: camera.label })}
-          subtitle={`${session.name} · ${formatFrameRate(session.frameRate)}`}
+          subtitle={`${formatFrameRate(session.frameRate)} · ${session.name}`}
           fallbackHref={`/sessions/${sessionId}`}
         />
       }
     >
       <View style={[styles.summary, isLandscape && styles.summaryColumn]}>
-        <Card isPadded={false}>
-          <CameraClock
-            camera={camera}
-            frameRate={session.frameRate}
-            fontSize={isCompact ? 30 : 37}
-            isDense={isCompact}
-          />
-        </Card>
+        <CalibrateClock camera={camera} frameRate={session.frameRate} />
         <CorrectionOffer camera={camera} frameRate={session.frameRate} />
-        {isLandscape && (
-          <Text variant="caption" tone="secondary">
-            {t('calibrate.freeRun')}
-          </Text>
-        )}
+        <FreeRunHint placement="clock" />
       </View>
       <View style={styles.tabs}>
         <CalibrateContext value={{ session, camera, isActiveSession }}>
@@ -86,7 +75,7 @@ export function CalibrateScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  compactBody: { gap: SPACING.sm },
+  shortBody: { gap: SPACING.sm },
   columns: { flexDirection: 'row' },
   summary: { gap: SPACING.sm },
   summaryColumn: { width: '40%', minWidth: 282 },

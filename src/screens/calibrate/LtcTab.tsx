@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CalibrateTab } from '../../components/calibrate/CalibrateTab';
-import { FreeRunHint } from '../../components/ltc/FreeRunHint';
+import { FreeRunHint } from '../../components/calibrate/FreeRunHint';
 import { LtcMonitor } from '../../components/ltc/LtcMonitor';
-import { AlertText, Banner, Button, EmptyState, LoadingState } from '../../components/ui';
+import { Banner, Button, EmptyState, LoadingState } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useCalibrateTarget } from '../../hooks/useCalibrateTarget';
 import { useActiveSession } from '../../hooks/useLiveSession';
@@ -20,7 +20,7 @@ function OtherSessionState(): ReactNode {
     <CalibrateTab
       footer={
         <Button
-          label={t('ltc.otherSession.open')}
+          label={t('calibrate.openRecordingSession')}
           onPress={() => router.dismissTo(`/sessions/${activeSession.id}`)}
         />
       }
@@ -41,11 +41,9 @@ function DeniedState(): ReactNode {
   const action = useAction();
   return (
     <CalibrateTab
+      errorMessage={action.errorMessage}
       footer={
-        <>
-          {action.errorMessage !== null && <AlertText message={action.errorMessage} />}
-          <Button label={t('common.openSettings')} onPress={() => action.run(device.openSystemSettings)} />
-        </>
+        <Button label={t('common.openSettings')} onPress={() => action.run(device.openSystemSettings)} />
       }
     >
       <EmptyState
@@ -66,15 +64,13 @@ function IdleState(): ReactNode {
   const otherLtcCamera = session.cameras.find(({ id, input }) => id !== camera.id && input?.kind === 'ltc');
   return (
     <CalibrateTab
+      errorMessage={action.errorMessage}
       footer={
-        <>
-          {action.errorMessage !== null && <AlertText message={action.errorMessage} />}
-          <Button
-            label={t('ltc.start')}
-            isBusy={action.isBusy}
-            onPress={() => action.run(() => ltc.assignInput([camera.id]))}
-          />
-        </>
+        <Button
+          label={t('ltc.start')}
+          isBusy={action.isBusy}
+          onPress={() => action.run(() => ltc.assignInput([camera.id]))}
+        />
       }
     >
       {otherLtcCamera && (

@@ -38,6 +38,13 @@ describe('an offset', () => {
     expect(readDisplayedClock()).toBe('08:59:59:00');
   });
 
+  it('offers the way back to the session once applied', async () => {
+    const { session } = await renderOffsetTab();
+    await pressKeys([...'100', 'Apply offset', 'Done']);
+
+    expect(screen).toHavePathname(`/sessions/${session.sessionId}`);
+  });
+
   it('can be pasted with full-width digits', async () => {
     await renderOffsetTab();
     pasteText('－１：００：００：００');
@@ -75,6 +82,20 @@ describe('a typed timecode', () => {
     expect(readDisplayedClock()).toBe('14:00:01:00');
   });
 
+  it('ends on Done, which the release of the same touch does not press', async () => {
+    await renderOffsetTab();
+    await pressControl('Type timecode', 'radio');
+    await pressKeys(['1', '4', '00', '00', '00']);
+    const tapButton = screen.getByRole('button', { name: 'Tap at 14:00:00:00' });
+
+    fireEvent(tapButton, 'pressIn');
+    await advanceTime(200);
+
+    // A release goes to the element that took the touch, so Done must be another one.
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    expect(tapButton).not.toBeOnTheScreen();
+  });
+
   it('explains a paste that is no timecode', async () => {
     await renderOffsetTab();
     await pressControl('Type timecode', 'radio');
@@ -101,6 +122,13 @@ describe('the correction offer', () => {
     await pressKeys([/Correct 1 marker/, 'Leave as they are']);
 
     expect(await session.describeMarkers()).toEqual(['OK A 09:00:00:00']);
+  });
+
+  it('is withdrawn once the user leaves the markers', async () => {
+    await recalibrateAfterMarker();
+    await pressKeys([/Correct 1 marker/, 'Leave as they are']);
+
+    expect(screen.queryByRole('button', { name: /Correct 1 marker/ })).toBeNull();
   });
 
   it('corrects the markers on confirmation', async () => {

@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { CalibratedStep } from '../../components/calibrate/CalibratedStep';
 import { CalibrateTab } from '../../components/calibrate/CalibrateTab';
-import { CalibratedStep } from '../../components/photo/CalibratedStep';
 import { CameraProblem } from '../../components/photo/CameraProblem';
 import { RecognizingStep } from '../../components/photo/RecognizingStep';
 import { ReviewStep } from '../../components/photo/ReviewStep';
@@ -12,6 +13,7 @@ import { LoadingState } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 
 function PhotoFlow(): ReactNode {
+  const { t } = useTranslation();
   const { photo } = useServices();
   const { permissionStatus, step } = useStore(photo.store);
 
@@ -41,7 +43,7 @@ function PhotoFlow(): ReactNode {
     case 'reviewing':
       return <ReviewStep photoUri={step.photo.uri} candidates={step.candidates} />;
     case 'calibrated':
-      return <CalibratedStep />;
+      return <CalibratedStep restartAction={{ label: t('photo.retake'), onPress: photo.discardPhoto }} />;
   }
 }
 

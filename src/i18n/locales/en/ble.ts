@@ -64,5 +64,4 @@ export const ble = {
     },
   },
   problemSummary: '{{title}}. {{message}}',
-  openRecordingSession: 'Go to that session',
 };

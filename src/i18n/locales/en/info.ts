@@ -93,7 +93,7 @@ export const info = {
     summary: 'Circletake collects nothing. It has no account, no advertising, no analytics and no tracking.',
     storage: {
       title: 'Your projects',
-      body: 'Projects, markers and notes stay on this device and are left out of cloud backups. Deleting a project or the app erases them. A paired watch receives the session’s status and sends its markers back.',
+      body: 'Projects, markers and notes stay on this device and are left out of backups, so they do not move to a new phone: export the sessions that you need first. Deleting a project or the app erases them. A paired watch receives the session’s status and sends its markers back.',
     },
     camera: {
       title: 'Camera',

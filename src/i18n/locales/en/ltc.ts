@@ -14,7 +14,6 @@ export const ltc = {
   otherSession: {
     title: 'Another session is recording',
     message: 'The timecode input serves “{{name}}” until you stop recording there.',
-    open: 'Go to that session',
   },
   inputLevel: 'Input level',
   level: '{{value}} dBFS',

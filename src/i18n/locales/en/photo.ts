@@ -3,7 +3,7 @@ export const photo = {
   retake: 'Retake',
   typeValue: 'Type the value',
   useCamera: 'Back to the camera',
-  aimInstructions: 'Fit the timecode on the slate or monitor inside the frame.',
+  aimInstructions: 'Fit the timecode inside the frame.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   recognizing: 'Reading the timecode…',

@@ -38,7 +38,4 @@ export const projects = {
   frameRate: 'Frame rate',
   frameRateHint: 'Match the camera’s project rate. It is fixed once the session has a marker.',
   frameRateWarning: 'A new frame rate resets the timecode sync. Sync the clock again afterwards.',
-  discardTitle: 'Discard your changes?',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
 };

@@ -69,5 +69,4 @@ export const ble: typeof english = {
     },
   },
   problemSummary: '{{title}}。{{message}}',
-  openRecordingSession: '記録中のセッションへ',
 };

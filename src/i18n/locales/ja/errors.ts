@@ -9,8 +9,8 @@ export const errors: typeof english = {
   droppedLabel:
     'ドロップフレームでは、ここに{{value}}フレームはありません。この分は{{limit}}フレームから始まります。',
   nameEmpty: '名前を入力してください。',
-  nameTooLong: '名前は{{limit}}文字以内にしてください。',
-  noteTooLong: 'メモは{{limit}}文字以内にしてください。',
+  nameTooLong: '名前は{{limit}}文字までです。',
+  noteTooLong: 'メモは{{limit}}文字までです。',
   projectNotFound: 'このプロジェクトは削除されています。',
   sessionNotFound: 'このセッションは削除されています。',
   markerNotFound: 'このマーカーは削除されています。',

@@ -2,7 +2,7 @@ import type { exporting as english } from '../en/exporting';
 
 export const exporting: typeof english = {
   title: '書き出し',
-  emptyTitle: '書き出すマーカーがありません',
+  emptyTitle: 'マーカーがありません',
   emptyMessage: 'このセッションでテイクをマークすると、編集用に書き出せます。',
   openSession: 'セッションを開く',
   reviewMarkers: 'マーカーを確認',

@@ -16,7 +16,6 @@ export const ltc: typeof english = {
   otherSession: {
     title: '別のセッションが記録中です',
     message: '「{{name}}」の記録を停止するまで、タイムコード入力はそちらで使われます。',
-    open: 'そのセッションを開く',
   },
   inputLevel: '入力レベル',
   level: '{{value}} dBFS',

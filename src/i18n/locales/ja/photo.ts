@@ -5,7 +5,7 @@ export const photo: typeof english = {
   retake: '撮り直す',
   typeValue: '手入力する',
   useCamera: '撮影に戻る',
-  aimInstructions: 'スレートやモニターのタイムコードを枠内に収めてください。',
+  aimInstructions: 'タイムコードを枠内に収めてください。',
   zoomIn: 'ズームイン',
   zoomOut: 'ズームアウト',
   recognizing: 'タイムコードを読み取り中…',

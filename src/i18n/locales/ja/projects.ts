@@ -40,7 +40,4 @@ export const projects: typeof english = {
   frameRate: 'フレームレート',
   frameRateHint: 'カメラのプロジェクト設定に合わせてください。マーカーを付けた後は変更できません。',
   frameRateWarning: 'フレームレートを変えると同期がリセットされます。保存後に同期し直してください。',
-  discardTitle: '変更を破棄しますか？',
-  discard: '破棄',
-  keepEditing: '編集を続ける',
 };

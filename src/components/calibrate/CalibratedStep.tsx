@@ -4,32 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCalibrateTarget } from '../../hooks/useCalibrateTarget';
-import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
-import { CalibrateTab } from '../calibrate/CalibrateTab';
-import { NudgeButtons } from '../calibrate/NudgeButtons';
-import { AlertText, Button, ButtonRow, EmptyState } from '../ui';
+import { Button, ButtonRow, EmptyState, type ButtonAction } from '../ui';
+import { CalibrateTab } from './CalibrateTab';
+import { DoneButton } from './DoneButton';
+import { NudgeButtons } from './NudgeButtons';
 
-/** The Calibrate screen shows the running clock above; the user compares it with the camera. */
-export function CalibratedStep(): ReactNode {
+/** Follows a photo or a typed timecode. The user compares the running clock above with the camera. */
+export function CalibratedStep({ restartAction }: { restartAction: ButtonAction }): ReactNode {
   const { t } = useTranslation();
-  const { calibration, photo } = useServices();
-  const { session, camera } = useCalibrateTarget();
-  const goBack = useGoBack(`/sessions/${session.id}`);
+  const { calibration } = useServices();
+  const { camera } = useCalibrateTarget();
   const action = useAction();
   useAnnouncement(t('calibrate.clockSet'));
 
   return (
     <CalibrateTab
+      errorMessage={action.errorMessage}
       footer={
         <>
-          {action.errorMessage && <AlertText message={action.errorMessage} />}
           <NudgeButtons
             onNudge={(deltaFrames) => action.run(() => calibration.nudgeOffset(camera.id, deltaFrames))}
           />
           <ButtonRow>
-            <Button label={t('photo.retake')} variant="secondary" onPress={photo.discardPhoto} />
-            <Button label={t('common.done')} onPress={goBack} />
+            <Button {...restartAction} variant="secondary" />
+            <DoneButton />
           </ButtonRow>
         </>
       }

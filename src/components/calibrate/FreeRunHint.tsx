@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/useLayout';
 import { Text } from '../ui';
 
-/** In landscape, the Calibrate screen shows this line below its clock instead. */
-export function FreeRunHint(): ReactNode {
+/** The hint appears once: below the clock in landscape, and in the tab otherwise. */
+export function FreeRunHint({ placement = 'tab' }: { placement?: 'tab' | 'clock' }): ReactNode {
   const { t } = useTranslation();
-  if (useLayout().isLandscape) return null;
+  const { isLandscape } = useLayout();
+  if (placement !== (isLandscape ? 'clock' : 'tab')) return null;
   return (
     <Text variant="caption" tone="secondary" align="center">
       {t('calibrate.freeRun')}

@@ -1,0 +1,1 @@
+export { InitialTabRedirect as default } from '../../../../../src/screens/calibrate/InitialTabRedirect';
