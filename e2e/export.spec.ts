@@ -24,7 +24,7 @@ async function typeCameraTimecode(page: Page, digits: string) {
   await page.getByRole('radio', { name: 'Type timecode' }).click();
   for (const digit of digits) await pressButton(page, digit);
   await pressButton(page, /^Tap at/);
-  await expect(page.getByText('Clock set')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Clock set' })).toBeVisible();
 }
 
 async function downloadExport(page: Page) {

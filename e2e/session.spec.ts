@@ -22,6 +22,12 @@ async function openDualSession(page: Page) {
   await expect(getButton(page, 'All markers, 68')).toBeVisible();
 }
 
+async function openOffsetTab(page: Page) {
+  await openDualSession(page);
+  await page.getByRole('button', { name: /^Camera B/ }).click();
+  await page.getByRole('tab', { name: 'Offset' }).click();
+}
+
 test('a click, a held press and the keyboard give one marker each', async ({ page }) => {
   await openDualSession(page);
 
@@ -33,9 +39,7 @@ test('a click, a held press and the keyboard give one marker each', async ({ pag
 });
 
 test('a hardware keyboard types a timecode', async ({ page }) => {
-  await openDualSession(page);
-  await page.getByRole('button', { name: /^Camera B/ }).click();
-  await page.getByRole('tab', { name: 'Offset' }).click();
+  await openOffsetTab(page);
   await page.getByRole('radio', { name: 'Type timecode' }).click();
 
   await page.getByRole('textbox').pressSequentially('9:30:15:19');
@@ -43,6 +47,44 @@ test('a hardware keyboard types a timecode', async ({ page }) => {
   await page.keyboard.press('2');
 
   await expect(getButton(page, 'Tap at 09:30:15;12')).toBeVisible();
+});
+
+test('a second finger marks while the first rests on a button', async ({ page }) => {
+  await openDualSession(page);
+  const [okPoint, ngPoint] = (await measureMarkerButtons(page)).map((box, id) => ({
+    id,
+    x: box!.x + 40,
+    y: box!.y + 40,
+  }));
+  const devTools = await page.context().newCDPSession(page);
+
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [okPoint!] });
+  await expect(getButton(page, 'All markers, 69')).toBeVisible();
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [okPoint!, ngPoint!] });
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect(getButton(page, 'All markers, 70')).toBeVisible();
+});
+
+test('the release of a held "Tap at" presses nothing on the next step', async ({ page }) => {
+  await openOffsetTab(page);
+  await page.getByRole('radio', { name: 'Type timecode' }).click();
+  await getButton(page, '1').click();
+
+  await getButton(page, 'Tap at 00:00:00;01').click({ delay: 900, position: { x: 300, y: 20 } });
+
+  await expect(getButton(page, 'Done')).toBeVisible();
+});
+
+test('an error does not move the keypad', async ({ page }) => {
+  await openOffsetTab(page);
+  const boxBefore = await getButton(page, '9').boundingBox();
+
+  await getButton(page, '9').dblclick();
+  await getButton(page, 'Apply offset').click();
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await getButton(page, '9').boundingBox()).toEqual(boxBefore);
 });
 
 for (const [width, height, minButtonHeight] of [

@@ -9,9 +9,12 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 /** Longer than the transitions of screens and dialogs. */
 const TRANSITION_MS = 450;
 
-/** Sets the store directly, so that it also works in a scene whose disk is full. */
+/** Sets the store directly, so that it also works on a full disk. After a failed launch there is no setting. */
 async function setTheme(page: Page, themeMode: 'dark' | 'light') {
-  await page.evaluate((mode) => circletake.services.stores.settings.setState({ themeMode: mode }), themeMode);
+  await page.evaluate(
+    (mode) => globalThis.circletake?.services.stores.settings.setState({ themeMode: mode }),
+    themeMode,
+  );
 }
 
 for (const scene of SCENES) {
@@ -30,7 +33,8 @@ for (const scene of SCENES) {
       },
       pressControl: (name, role = 'button') =>
         page.getByRole(role, { name, exact: true }).filter({ visible: true }).last().click(),
-      async captureState(stateName) {
+      async captureState(stateName, expectedText) {
+        if (expectedText) await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
         await page.waitForTimeout(TRANSITION_MS);
         for (const themeMode of ['light', 'dark'] as const) {
           await setTheme(page, themeMode);

@@ -10,8 +10,8 @@ export interface SceneContext extends SampleProject {
   openRoute(href: string): Promise<void>;
   /** Clicks the visible control with that accessible name. */
   pressControl(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]): Promise<void>;
-  /** Saves a screenshot as `<scene name>-<stateName>.png`. */
-  captureState(stateName: string): Promise<void>;
+  /** Saves a screenshot as `<scene name>-<stateName>.png`, once `expectedText` is visible. */
+  captureState(stateName: string, expectedText?: string): Promise<void>;
 }
 
 /** Starts on the Projects screen of a fresh app with the sample project, and captures a series of states. */

@@ -5,7 +5,8 @@ import path from 'node:path';
 const PREVIEW_PORT = 8090;
 
 /** Set PREVIEW_URL to test a running `npm run dev`, and CHROMIUM_PATH if `chromium` is not on PATH. */
-const { PREVIEW_URL, CHROMIUM_PATH } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
+const CHROMIUM_PATH = process.env.CHROMIUM_PATH;
 
 export const PREVIEW_CONFIG = {
   timeout: 120_000,

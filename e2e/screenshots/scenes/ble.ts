@@ -21,62 +21,53 @@ function setRadioState({ page }: SceneContext, radioState: RadioState): Promise<
   return page.evaluate((state) => circletake.fakes.ble.setRadioState(state), radioState);
 }
 
-async function captureAfterText(
-  { page, captureState }: SceneContext,
-  text: string,
-  stateName: string,
-): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureState(stateName);
-}
-
 export const scenes: Scene[] = [
   {
     name: 'ble-scan',
     async run(context) {
-      const { page, t } = context;
+      const { page, t, captureState } = context;
       await page.evaluate(() => circletake.fakes.ble.setAllPoweredOn(false));
       await openBleTab(context);
-      await captureAfterText(context, t('ble.searching'), 'scanning');
-      await captureAfterText(context, t('ble.noneFound.title'), 'none-found');
+      await captureState('scanning', t('ble.searching'));
+      await captureState('none-found', t('ble.noneFound.title'));
       await updateDevice(context, 'headphones-1', { isPoweredOn: true });
-      await captureAfterText(context, 'Headphones', 'unsupported-only');
+      await captureState('unsupported-only', 'Headphones');
       await page.evaluate(() => circletake.fakes.ble.setAllPoweredOn(true));
-      await captureAfterText(context, 'Sound bag', 'list');
+      await captureState('list', 'Sound bag');
       await setRadioState(context, 'off');
-      await captureAfterText(context, t('ble.problems.off.title'), 'off');
+      await captureState('off', t('ble.problems.off.title'));
       await setRadioState(context, 'denied');
-      await captureAfterText(context, t('ble.problems.denied.title'), 'denied');
+      await captureState('denied', t('ble.problems.denied.title'));
     },
   },
   {
     name: 'ble-tentacle',
     async run(context) {
-      const { t, pressControl } = context;
+      const { t, pressControl, captureState } = context;
       await openBleTab(context);
       await pressControl(/^A cam/);
-      await captureAfterText(context, t('ble.deviceTimecode'), 'locked');
+      await captureState('locked', t('ble.deviceTimecode'));
       await updateDevice(context, 'tentacle-1', { frameRate: '24', batteryPercent: 14 });
-      await captureAfterText(context, '24 fps', 'rate-mismatch');
+      await captureState('rate-mismatch', '24 fps');
       await setRadioState(context, 'off');
-      await captureAfterText(context, t('ble.status.paused'), 'off');
+      await captureState('off', t('ble.status.paused'));
     },
   },
   {
     name: 'ble-blackmagic',
     async run(context) {
-      const { t, pressControl } = context;
+      const { t, pressControl, captureState } = context;
       await updateDevice(context, 'blackmagic-1', { isBonded: false });
       await openBleTab(context);
       await pressControl(/^B cam/);
-      await captureAfterText(context, t('ble.status.connecting'), 'connecting');
-      await captureAfterText(context, t('ble.pairingHelp'), 'pairing');
+      await captureState('connecting', t('ble.status.connecting'));
+      await captureState('pairing', t('ble.pairingHelp'));
       await updateDevice(context, 'blackmagic-1', { isBonded: true, clipCounter: 'running' });
-      await captureAfterText(context, t('ble.clipCounterHelp'), 'clip-counter');
+      await captureState('clip-counter', t('ble.clipCounterHelp'));
       await updateDevice(context, 'blackmagic-1', { clipCounter: 'off' });
-      await captureAfterText(context, t('ble.deviceTimecode'), 'locked');
+      await captureState('locked', t('ble.deviceTimecode'));
       await updateDevice(context, 'blackmagic-1', { isPoweredOn: false });
-      await captureAfterText(context, t('ble.lostHelp'), 'lost');
+      await captureState('lost', t('ble.lostHelp'));
     },
   },
 ];

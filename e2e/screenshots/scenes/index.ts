@@ -1,5 +1,7 @@
 import { scenes as bleScenes } from './ble';
 import { scenes as exportScenes } from './export';
+import { scenes as failureScenes } from './failures';
+import { scenes as longTextScenes } from './longText';
 import { scenes as ltcScenes } from './ltc';
 import { scenes as photoScenes } from './photo';
 import { scenes as proScenes } from './pro';
@@ -18,4 +20,6 @@ export const SCENES = [
   ...proScenes,
   ...settingsScenes,
   ...watchScenes,
+  ...longTextScenes,
+  ...failureScenes,
 ];

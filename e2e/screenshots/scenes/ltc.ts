@@ -1,11 +1,6 @@
 import type { FakeLtcSignal } from '../../../dev/ltc.fake';
 import type { Scene, SceneContext } from '../scene';
 
-async function captureWhenShown({ page, captureState }: SceneContext, text: string, stateName: string) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureState(stateName);
-}
-
 function setSignal({ page }: SceneContext, signal: FakeLtcSignal) {
   return page.evaluate((value) => circletake.fakes.ltcInput.setSignal(value), signal);
 }
@@ -16,50 +11,45 @@ export const scenes: Scene[] = [
     async run(context) {
       const { page, t, sessionIds, openRoute, pressControl, captureState } = context;
       await openRoute(`/sessions/${sessionIds[0]}/calibrate/A/ltc`);
-      await captureWhenShown(context, t('ltc.intro.title'), 'idle');
+      await captureState('idle', t('ltc.intro.title'));
 
       await page.evaluate(() => circletake.fakes.ltcInput.setPluggedIn(false));
       await pressControl(t('ltc.start'));
-      await captureWhenShown(context, t('ltc.problems.noInput'), 'no-cable');
+      await captureState('no-cable', t('ltc.problems.noInput'));
 
       await setSignal(context, 'otherAudio');
       await page.evaluate(() => circletake.fakes.ltcInput.setPluggedIn(true));
       await captureState('locking');
-      await captureWhenShown(context, t('ltc.problems.notLtc'), 'not-ltc');
+      await captureState('not-ltc', t('ltc.problems.notLtc'));
 
       await setSignal(context, 'ltc');
       await page.getByTestId('ltc-rate').getByText('25 fps').waitFor();
       await captureState('locked');
 
       await page.evaluate(() => circletake.fakes.ltcInput.setRate('24'));
-      await captureWhenShown(
-        context,
-        t('ltc.mismatch', { ltcRate: '24 fps', sessionRate: '25 fps' }),
-        'mismatch',
-      );
+      await captureState('mismatch', t('ltc.mismatch', { ltcRate: '24 fps', sessionRate: '25 fps' }));
 
       await page.evaluate(() => circletake.fakes.ltcInput.setRate('25'));
       await setSignal(context, 'clipping');
-      await captureWhenShown(context, t('ltc.problems.clipping'), 'clipping');
+      await captureState('clipping', t('ltc.problems.clipping'));
 
       await setSignal(context, 'tooQuiet');
-      await captureWhenShown(context, t('ltc.problems.tooQuiet'), 'free-running-too-quiet');
+      await captureState('free-running-too-quiet', t('ltc.problems.tooQuiet'));
 
       await page.evaluate(() => circletake.fakes.ltcInput.setFailing(true));
-      await captureWhenShown(context, t('ltc.problems.failed'), 'failed');
+      await captureState('failed', t('ltc.problems.failed'));
 
       await page.evaluate(() => circletake.fakes.ltcInput.setInterrupted(true));
-      await captureWhenShown(context, t('ltc.problems.interrupted'), 'call');
+      await captureState('call', t('ltc.problems.interrupted'));
     },
   },
   {
     name: 'ltc-unavailable',
-    async run(context) {
-      const { page, t, sessionIds, openRoute, pressControl } = context;
+    async run({ page, t, sessionIds, openRoute, pressControl, captureState }) {
       await page.evaluate(() => circletake.fakes.ltcInput.setPromptAnswer('denied'));
       await openRoute(`/sessions/${sessionIds[0]}/calibrate/A/ltc`);
       await pressControl(t('ltc.start'));
-      await captureWhenShown(context, t('ltc.denied.title'), 'denied');
+      await captureState('denied', t('ltc.denied.title'));
 
       await page.evaluate(
         (sessionId) => circletake.services.recording.startRecording(sessionId),
@@ -67,13 +57,12 @@ export const scenes: Scene[] = [
       );
       await openRoute('/');
       await openRoute(`/sessions/${sessionIds[0]}/calibrate/A/ltc`);
-      await captureWhenShown(context, t('ltc.otherSession.open'), 'other-session');
+      await captureState('other-session', t('calibrate.openRecordingSession'));
     },
   },
   {
     name: 'ltc-dual',
-    async run(context) {
-      const { page, t, sessionIds, openRoute, pressControl } = context;
+    async run({ page, t, sessionIds, openRoute, pressControl, captureState }) {
       const sessionUrl = `/sessions/${sessionIds[2]}`;
       await page.evaluate(() => circletake.fakes.ltcInput.setRate('23.976'));
       await openRoute(`${sessionUrl}/calibrate/A/ltc`);
@@ -81,13 +70,13 @@ export const scenes: Scene[] = [
       await page.getByTestId('ltc-status').getByText(t('ltc.statuses.locked')).waitFor();
 
       await page.evaluate(() => circletake.fakes.ltcInput.jumpBySeconds(3600));
-      await captureWhenShown(context, t('ltc.prompt.question'), 'question');
+      await captureState('question', t('ltc.prompt.question'));
 
       await openRoute(sessionUrl);
-      await captureWhenShown(context, t('ltc.prompt.question'), 'session-question');
+      await captureState('session-question', t('ltc.prompt.question'));
 
       await openRoute(`${sessionUrl}/calibrate/B/ltc`);
-      await captureWhenShown(context, t('ltc.intro.takeOver', { label: 'A' }), 'take-over');
+      await captureState('take-over', t('ltc.intro.takeOver', { label: 'A' }));
     },
   },
 ];

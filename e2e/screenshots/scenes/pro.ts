@@ -31,6 +31,9 @@ export const scenes: Scene[] = [
       await page.evaluate(() => circletake.fakes.billing.setPurchaseOutcome('purchased'));
       await pressControl(t('pro.subscribe'));
       await captureState('active');
+
+      await pressControl(t('common.close'));
+      await captureState('pro-badge');
     },
   },
   {

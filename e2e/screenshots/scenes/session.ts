@@ -1,10 +1,5 @@
 import type { Scene, SceneContext } from '../scene';
 
-const LONG_NAME = 'Day 14, second unit, exterior of the harbour warehouse at night in the heavy rain'.slice(
-  0,
-  80,
-);
-
 function createSession({ page, projectId }: SceneContext, name: string, cameraMode: 'single' | 'dual') {
   return page.evaluate(
     (draft) =>
@@ -38,11 +33,10 @@ export const scenes: Scene[] = [
       await captureState('other-recording');
 
       await pressKeys(context, [t('session.switchConfirm'), 'RANGE']);
-      await page.evaluate(() => {
-        circletake.fakes.clock.sleepDevice(14_000);
-        circletake.services.marking.store.setState({ lastAction: null });
-      });
-      await page.waitForTimeout(1000);
+      await captureState('dual-just-marked');
+
+      await page.evaluate(() => circletake.fakes.clock.sleepDevice(14_000));
+      await page.getByRole('button', { name: t('session.undo') }).waitFor({ state: 'hidden' });
       await captureState('dual-open-range');
 
       await page.evaluate(() => circletake.fakes.database.setFault('diskFull'));
@@ -55,8 +49,8 @@ export const scenes: Scene[] = [
     async run(context) {
       const { page, sessionIds, openRoute, captureState } = context;
       await page.evaluate(() => circletake.services.settings.updateSettings({ reactionTimeSeconds: 2 }));
-      await openRoute(`/sessions/${await createSession(context, LONG_NAME, 'dual')}`);
-      await captureState('long-name');
+      await openRoute(`/sessions/${await createSession(context, 'Day 4', 'dual')}`);
+      await captureState('reaction-time');
 
       await page.evaluate(() => circletake.fakes.clock.sleepDevice(3 * 3_600_000));
       await openRoute(`/sessions/${sessionIds[2]}`);
@@ -64,6 +58,54 @@ export const scenes: Scene[] = [
 
       await openRoute('/sessions/deleted');
       await captureState('deleted');
+    },
+  },
+  {
+    name: 'session-live',
+    async run({ page, t, sessionIds, openRoute, pressControl, captureState }) {
+      await openRoute(`/sessions/${sessionIds[2]}`);
+      await page.evaluate(() => circletake.fakes.ltcInput.setRate('23.976'));
+      await openRoute(`/sessions/${sessionIds[2]}/calibrate/A/ltc`);
+      await pressControl(t('ltc.start'));
+      await page.getByTestId('ltc-status').getByText(t('ltc.statuses.locked')).waitFor();
+      await pressControl(t('common.done'));
+      await openRoute(`/sessions/${sessionIds[2]}/calibrate/B/ble`);
+      await pressControl(/^A cam/);
+      await page.getByText(t('ble.deviceTimecode')).waitFor();
+      await pressControl(t('common.done'));
+      await page.evaluate(async () => {
+        const { calibration, stores } = circletake.services;
+        for (const { id } of stores.session.getState().activeSession!.cameras) {
+          await calibration.applyOffset(id, -26);
+        }
+      });
+      await captureState('offsets');
+
+      await page.evaluate(() => {
+        circletake.fakes.ltcInput.setPluggedIn(false);
+        circletake.fakes.ble.setAllPoweredOn(false);
+      });
+      await captureState('signals-lost', t('session.status.retrying'));
+    },
+  },
+  {
+    name: 'session-jump',
+    async run({ page, t, sessionIds, openRoute, pressControl, captureState }) {
+      await openRoute(`/sessions/${sessionIds[0]}/calibrate/A/ltc`);
+      await pressControl(t('ltc.start'));
+      await page.getByTestId('ltc-status').getByText(t('ltc.statuses.locked')).waitFor();
+      await openRoute(`/sessions/${sessionIds[0]}`);
+      await page.evaluate(() => circletake.fakes.ltcInput.jumpBySeconds(3600));
+      await captureState('notice', t('session.reviewJump'));
+    },
+  },
+  {
+    name: 'session-restart',
+    async run({ page, t, sessionIds, openRoute, captureState }) {
+      // The fake clock does not outlive the reload that a real restart would need.
+      await page.evaluate(() => (circletake.services.clock.hasRestartedSince = () => true));
+      await openRoute(`/sessions/${sessionIds[1]}`);
+      await captureState('estimated', t('session.status.estimated'));
     },
   },
   {

@@ -13,4 +13,16 @@ export const scenes: Scene[] = [
       await captureState('newer-version');
     },
   },
+  {
+    name: 'dev-watch',
+    async run({ page, sessionIds, openRoute, pressControl, captureState }) {
+      await page.evaluate((id) => circletake.services.recording.startRecording(id), sessionIds[0]);
+      await openRoute(`/sessions/${sessionIds[0]}`);
+      await page.evaluate(() => circletake.setPanelBarVisible(true));
+      await pressControl('Dev panel');
+      await pressControl('Watch KEEP');
+      await page.getByRole('group', { name: 'Simulated watch' }).scrollIntoViewIfNeeded();
+      await captureState('marked');
+    },
+  },
 ];
