@@ -43,6 +43,17 @@ function restrictImports(files, patterns) {
   };
 }
 
+/** Node has these, so a call would pass the tests and throw on a phone. */
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not have it.' }));
+
 const UI_LAYERS = ['screens', 'components', 'hooks', 'contexts'];
 
 module.exports = defineConfig([
@@ -55,6 +66,11 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
     },
+  },
+  {
+    files: ['app/**', 'src/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
   },
   {
     files: ['**/*.config.js'],
