@@ -29,7 +29,6 @@ export function KeypadTab({
   const { isLandscape } = useLayout();
   const footer = (
     <>
-      {!isLandscape && nudgeButtons}
       <TimecodeKeypad entry={entry} />
       {submitButton}
     </>
@@ -48,6 +47,7 @@ export function KeypadTab({
         <>
           {modeControl}
           {field}
+          {nudgeButtons}
         </>
       )}
       <FreeRunHint />

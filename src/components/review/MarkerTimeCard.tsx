@@ -20,7 +20,7 @@ interface MarkerTimeCardProps {
 export function MarkerTimeCard({ marker, frameRate, selectedEdge }: MarkerTimeCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { isCompact } = useLayout();
+  const { isShort } = useLayout();
   const [firstPosition] = marker.positions;
 
   function renderEdge(edge: RangeEdge, frameCount: number): ReactNode {
@@ -29,7 +29,7 @@ export function MarkerTimeCard({ marker, frameRate, selectedEdge }: MarkerTimeCa
       <View accessible style={styles.edge}>
         <TimecodeText
           text={formatTimecode(frameCount, frameRate)}
-          fontSize={isCompact ? 22 : 28}
+          fontSize={isShort ? 22 : 28}
           tone={isDimmed ? 'secondary' : 'primary'}
         />
         <Text variant="caption" tone="secondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
@@ -45,7 +45,7 @@ export function MarkerTimeCard({ marker, frameRate, selectedEdge }: MarkerTimeCa
         <View key={cameraLabel} style={styles.camera}>
           <CameraTag label={cameraLabel} />
           {endFrames === null ? (
-            <TimecodeText text={formatTimecode(startFrames, frameRate)} fontSize={isCompact ? 30 : 34} />
+            <TimecodeText text={formatTimecode(startFrames, frameRate)} fontSize={isShort ? 30 : 34} />
           ) : (
             <View style={styles.edges}>
               {renderEdge('start', startFrames)}

@@ -7,7 +7,7 @@ import type { LiveSession } from '../../domain/sessions/types';
 import { useQuery } from '../../hooks/useQuery';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useServices } from '../../hooks/useServices';
-import { CONTROL_MAX_FONT_SCALE, SPACING } from '../../theme';
+import { CONTROL_MAX_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { MARKER_ROW_HEIGHT, MarkerRow } from '../markers/MarkerRow';
 import { MarkerStrip } from '../markers/MarkerStrip';
 import { Card, Divider, SectionHeader, Text, Touchable } from '../ui';
@@ -25,7 +25,7 @@ function RecentStrip({ sessionId }: { sessionId: string }): ReactNode {
     markers.listStripMarkers(sessionId, STRIP_MARKER_COUNT),
   );
   return (
-    <Card>
+    <Card style={styles.strip}>
       <MarkerStrip size="large" markers={data ?? []} />
     </Card>
   );
@@ -45,24 +45,15 @@ function NoMarkers(): ReactNode {
   );
 }
 
-interface RecentMarkersProps {
-  session: LiveSession;
-  hasStrip: boolean;
-}
-
-export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactNode {
+function AllMarkersLink({ session }: { session: LiveSession }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const isMotionReduced = useReducedMotion();
-  const [mountedMs] = useState(clock.getNowMs);
-  const [height, setHeight] = useState(Infinity);
-  const { id, markerCount: count } = session;
-  const allMarkersLink = (
+  const count = session.markerCount;
+  return (
     <Touchable
       aria-label={t('session.allMarkersLabel', { count })}
-      onPress={() => router.navigate(`/sessions/${id}/markers`)}
+      onPress={() => router.navigate(`/sessions/${session.id}/markers`)}
       // It grows downwards only, so that it never takes a touch from the marker buttons above it.
-      hitSlop={{ bottom: 20, left: SPACING.lg }}
+      hitSlop={{ bottom: MIN_TARGET_SIZE - HEADER_HEIGHT, left: SPACING.lg }}
       style={styles.link}
     >
       <Text variant="label" tone="accent" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
@@ -70,40 +61,59 @@ export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactN
       </Text>
     </Touchable>
   );
+}
 
+function RecentList({ session }: { session: LiveSession }): ReactNode {
+  const { clock } = useServices();
+  const isMotionReduced = useReducedMotion();
+  const [mountedMs] = useState(clock.getNowMs);
+  return (
+    <Card isPadded={false} style={styles.list}>
+      <ScrollView>
+        {session.recentMarkers.map((marker, index) => (
+          <SlideIn
+            key={marker.id}
+            distance={isMotionReduced || marker.monotonicMs <= mountedMs ? 0 : MARKER_ROW_HEIGHT}
+          >
+            {index > 0 && <Divider />}
+            <MarkerRow
+              marker={marker}
+              frameRate={session.frameRate}
+              hasCameraLabels={session.cameraMode === 'dual'}
+              onPress={() => router.navigate(`/markers/${marker.id}`)}
+            />
+          </SlideIn>
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+interface RecentMarkersProps {
+  session: LiveSession;
+  hasStrip: boolean;
+}
+
+/** Takes the height that the buttons and the notices leave, and drops each part that does not fit. */
+export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactNode {
+  const { t } = useTranslation();
+  const [height, setHeight] = useState(Infinity);
   return (
     <View style={styles.container} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      {count === 0 && height >= MIN_LIST_HEIGHT && <NoMarkers />}
-      {count > 0 && height >= HEADER_HEIGHT && (
-        <SectionHeader title={t('session.recent')} trailing={allMarkersLink} style={styles.header} />
-      )}
-      {count > 0 && hasStrip && <RecentStrip sessionId={id} />}
-      {count > 0 && (
-        <Card
-          isPadded={false}
-          style={[
-            styles.list,
-            hasStrip && styles.listBelowStrip,
-            height < HEADER_HEIGHT + MIN_LIST_HEIGHT && styles.hidden,
-          ]}
-        >
-          <ScrollView>
-            {session.recentMarkers.map((marker, index) => (
-              <SlideIn
-                key={marker.id}
-                distance={isMotionReduced || marker.monotonicMs <= mountedMs ? 0 : MARKER_ROW_HEIGHT}
-              >
-                {index > 0 && <Divider />}
-                <MarkerRow
-                  marker={marker}
-                  frameRate={session.frameRate}
-                  hasCameraLabels={session.cameraMode === 'dual'}
-                  onPress={() => router.navigate(`/markers/${marker.id}`)}
-                />
-              </SlideIn>
-            ))}
-          </ScrollView>
-        </Card>
+      {session.markerCount === 0 ? (
+        height >= MIN_LIST_HEIGHT && <NoMarkers />
+      ) : (
+        <>
+          {height >= HEADER_HEIGHT && (
+            <SectionHeader
+              title={t('session.recent')}
+              trailing={<AllMarkersLink session={session} />}
+              style={styles.header}
+            />
+          )}
+          {hasStrip && <RecentStrip sessionId={session.id} />}
+          {height >= HEADER_HEIGHT + MIN_LIST_HEIGHT && <RecentList session={session} />}
+        </>
       )}
     </View>
   );
@@ -112,9 +122,13 @@ export function RecentMarkers({ session, hasStrip }: RecentMarkersProps): ReactN
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.xs, overflow: 'hidden' },
   header: { zIndex: 1 },
-  link: { minHeight: HEADER_HEIGHT, minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
+  link: {
+    minHeight: HEADER_HEIGHT,
+    minWidth: MIN_TARGET_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   empty: { flex: 1, justifyContent: 'center', gap: 2 },
   list: { flexShrink: 1 },
-  hidden: { display: 'none' },
-  listBelowStrip: { marginTop: SPACING.sm },
+  strip: { marginBottom: SPACING.sm },
 });

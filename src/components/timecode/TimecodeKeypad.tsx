@@ -9,7 +9,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
 /** In a lower window, four rows would leave no room for the value. */
-const TALL_MIN_WINDOW_HEIGHT = 800;
+const TALL_MIN_WINDOW_HEIGHT = 820;
 
 /** 'modifier' is the sign key of an offset, and the 00 key of a timecode. */
 const TALL_ROWS = [

@@ -5,16 +5,16 @@ import { CONTROL_MAX_FONT_SCALE, RADII, SPACING, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface BadgeProps extends ViewProps {
+interface BadgeProps extends Omit<ViewProps, 'style'> {
   label: string;
   tone?: Tone;
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style, ...viewProps }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'neutral', icon, ...viewProps }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View {...viewProps} style={[styles.badge, { backgroundColor: colors[tone].tint }, style]}>
+    <View {...viewProps} style={[styles.badge, { backgroundColor: colors[tone].tint }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
         {label}

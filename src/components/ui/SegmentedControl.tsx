@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { CONTROL_MAX_FONT_SCALE, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -24,7 +24,6 @@ interface SegmentedControlProps<Value> {
   columnCount?: number;
   role?: 'radiogroup' | 'tablist';
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -35,7 +34,6 @@ export function SegmentedControl<Value extends string | number>({
   columnCount = options.length,
   role = 'radiogroup',
   isDisabled,
-  style,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   // Rounded down, because widths that sum to slightly over 100% would wrap.
@@ -44,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role={role}
       aria-label={label}
-      style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.border }, style]}
+      style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

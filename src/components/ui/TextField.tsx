@@ -9,7 +9,7 @@ import { Text } from './Text';
 /** The counter appears once the text has used this fraction of `characterLimit`. */
 const COUNTER_THRESHOLD = 0.75;
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   value: string;
   /** Leaves `label` to screen readers. */
@@ -28,9 +28,6 @@ export function TextField({
   detail,
   errorMessage,
   characterLimit = Infinity,
-  style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
@@ -50,19 +47,12 @@ export function TextField({
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.accent.border}
         {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
           { color: colors.text, backgroundColor: colors.surface, borderColor },
-          style,
         ]}
       />
       {(Boolean(errorMessage) || hasCounter) && (

@@ -11,7 +11,7 @@ export const calibrate: typeof english = {
   offsetApplied: '適用済み',
   applyOffset: 'オフセットを適用',
   typedField: 'カメラのタイムコード',
-  typedInstructions: 'カメラより数秒先の値を入力し、カメラがその値になった瞬間にボタンをタップします。',
+  typedInstructions: '数秒先の値を入力し、カメラがその値になった瞬間にタップ。',
   setAt: '{{timecode}} でタップ',
   typeAgain: '入力し直す',
   clockSet: '同期しました',
