@@ -38,3 +38,7 @@ it.each(['9:30:15:12', '9301512', '０９：３０：１５：１２\n'])(
 it.each(['take 4', '10:00:00'])('rejects the pasted %j', (text) => {
   expect(() => insertText(EMPTY_ENTRY, text)).toThrow(expect.objectContaining({ code: 'timecodeFormat' }));
 });
+
+it('ignores the full stop of a Japanese keyboard between fields', () => {
+  expect(formatEntry(typeKeys('９。３０。１５。１２'), '25')).toBe('09:30:15:12');
+});

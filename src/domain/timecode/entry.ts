@@ -1,6 +1,6 @@
 import { formatFields, getFramesSeparator } from './format';
 import type { FrameRate } from './frameRates';
-import { parseFields, splitSign } from './parse';
+import { normalizeInput, parseFields, splitSign } from './parse';
 
 const DIGIT_COUNT = 8;
 
@@ -31,7 +31,7 @@ export function toggleSign(entry: TimecodeEntry): TimecodeEntry {
 
 /** Applies a key or pasted text. Throws for text that is neither digits, a separator, a sign nor a timecode. */
 export function insertText(entry: TimecodeEntry, insertedText: string): TimecodeEntry {
-  const text = insertedText.normalize('NFKC').trim();
+  const text = normalizeInput(insertedText);
   if (/^[:;.]?$/.test(text)) return entry;
   // Fewer digits than a whole timecode with a one-digit hour.
   if (/^\d{1,6}$/.test(text)) {

@@ -72,6 +72,9 @@ function countDroppedLabels(frameCount: number, spec: FrameRateSpec): number {
 export function convertFramesToFields(frameCount: number, frameRate: FrameRate): TimecodeFields {
   const spec = getFrameRateSpec(frameRate);
   const isWithinDay = frameCount >= 0 && frameCount < spec.framesPerDay;
+  if (!isWithinDay && !Number.isFinite(frameCount)) {
+    throw new RangeError(`frameCount is ${frameCount}; it must be finite`);
+  }
   let labelIndex = (isWithinDay ? frameCount : wrapFrames(Math.floor(frameCount), frameRate)) | 0;
   if (spec.droppedLabelsPerMinute > 0) labelIndex += countDroppedLabels(labelIndex, spec);
   const totalSeconds = (labelIndex / spec.nominalRate) | 0;

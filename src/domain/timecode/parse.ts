@@ -5,14 +5,16 @@ import { getFrameRateSpec, type FrameRate } from './frameRates';
 const CANONICAL_PATTERN = /^\d\d:\d\d:\d\d[:;]\d\d$/;
 const SEPARATED_PATTERN = /^(\d\d?)[:;.\s]+(\d\d)[:;.\s]+(\d\d)[:;.\s]+(\d\d)$/;
 const UNSEPARATED_PATTERN = /^(\d\d?)(\d\d)(\d\d)(\d\d)$/;
-/** Plus, hyphen-minus, minus sign and en dash, which text editors substitute for a hyphen. */
-const SIGN_PATTERN = /^[+\-−–]/;
+/** Plus, hyphen-minus, and what editors and Japanese keyboards substitute: minus sign, en dash and U+30FC. */
+const SIGN_PATTERN = /^[+\-−–ー]/;
+/** Zero-width characters and direction marks, which pasted text can carry. */
+const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** What the character codes of '00' add up to, as tens and ones. */
 const TWO_ZEROS_CODE = '0'.charCodeAt(0) * 11;
 
-/** Converts full-width digits and punctuation to ASCII, and trims. */
-function normalizeInput(text: string): string {
-  return text.normalize('NFKC').trim();
+/** Converts full-width digits and punctuation to ASCII, removes invisible characters, and trims. */
+export function normalizeInput(text: string): string {
+  return text.normalize('NFKC').replaceAll('。', '.').replace(INVISIBLE_PATTERN, '').trim();
 }
 
 /** Returns `timecodeText`, in any form that people type, as `hh:mm:ss:ff`. */

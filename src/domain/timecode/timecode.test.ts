@@ -17,6 +17,10 @@ import {
 const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 2000 };
 
 describe('formatTimecode', () => {
+  it.each([NaN, Infinity])('rejects the frame count %d', (frameCount) => {
+    expect(() => formatTimecode(frameCount, '25')).toThrow(RangeError);
+  });
+
   it.each([
     ['29.97DF', 1798, '00:00:59;28'],
     ['29.97DF', 1799, '00:00:59;29'],
@@ -67,6 +71,8 @@ describe('parseTimecode', () => {
     '9050312',
     '０９：０５：０３：１２',
     '０９０５０３１２',
+    '０９。０５。０３。１２',
+    '\u200e09:05:03:12\u200b',
     ' 09:05:03:12\r\n',
   ])('reads %j like the clean value', (timecodeText) => {
     expect(parseTimecode(timecodeText, '25')).toBe(817_587);
@@ -144,6 +150,7 @@ describe('parseOffset', () => {
     ['-00:00:01:00', -25],
     ['− 00:00:01:00', -25],
     ['－００：００：０１：００', -25],
+    ['ー００：００：０１：００', -25],
     ['-00:00:00:00', 0],
     ['+23:59:59:24', 2_159_999],
   ])('reads %s as %i frames at 25 fps', (offsetText, expected) => {
