@@ -10,7 +10,7 @@ export const session: typeof english = {
     synced: '同期済み',
     syncedAgo: '{{age}}前に同期',
     freeRunning: 'フリーラン',
-    retrying: '切断 · 再接続中',
+    retrying: '再接続中',
     lost: '受信不可',
     estimated: '再起動後の推定値',
   },
