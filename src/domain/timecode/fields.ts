@@ -1,7 +1,8 @@
-// `| 0` truncates a quotient. Without a JIT compiler, as in Hermes, it is much cheaper than `Math.floor`.
+// Without a JIT compiler, as in Hermes, calls dominate the cost of formatting and parsing. So this file
+// indexes the rate table directly, and truncates quotients with `| 0` instead of `Math.floor`.
 import { AppError } from '../errors';
 import { wrapFrames } from './frameMath';
-import { getFrameRateSpec, type FrameRate, type FrameRateSpec } from './frameRates';
+import { FRAME_RATE_SPECS, type FrameRate, type FrameRateSpec } from './frameRates';
 
 /** The four numbers of a timecode label. */
 export interface TimecodeFields {
@@ -18,7 +19,7 @@ const MAX_SECONDS = 59;
 
 /** Whether drop-frame counting skips this label. */
 export function isDroppedLabel(fields: TimecodeFields, frameRate: FrameRate): boolean {
-  const { droppedLabelsPerMinute } = getFrameRateSpec(frameRate);
+  const { droppedLabelsPerMinute } = FRAME_RATE_SPECS[frameRate];
   return fields.frames < droppedLabelsPerMinute && fields.seconds === 0 && fields.minutes % 10 !== 0;
 }
 
@@ -26,14 +27,14 @@ export function isValidLabel(fields: TimecodeFields, frameRate: FrameRate): bool
   const { hours, minutes, seconds, frames } = fields;
   if (hours < 0 || minutes < 0 || seconds < 0 || frames < 0) return false;
   const isTimeInRange = hours <= MAX_HOURS && minutes <= MAX_MINUTES && seconds <= MAX_SECONDS;
-  if (!(isTimeInRange && frames < getFrameRateSpec(frameRate).nominalRate)) return false;
+  if (!(isTimeInRange && frames < FRAME_RATE_SPECS[frameRate].nominalRate)) return false;
   // Only the first second of a minute has dropped labels.
   return seconds > 0 || !isDroppedLabel(fields, frameRate);
 }
 
 /** Throws an `AppError` that names the first field outside its range. */
 export function assertFieldsInRange(fields: TimecodeFields, frameRate: FrameRate): void {
-  const maxFrames = getFrameRateSpec(frameRate).nominalRate - 1;
+  const maxFrames = FRAME_RATE_SPECS[frameRate].nominalRate - 1;
   const limits = { hours: MAX_HOURS, minutes: MAX_MINUTES, seconds: MAX_SECONDS, frames: maxFrames };
   for (const name of FIELD_NAMES) {
     const value = fields[name];
@@ -48,7 +49,7 @@ export function assertFieldsInRange(fields: TimecodeFields, frameRate: FrameRate
 
 /** Applies the label formula. It does not validate `fields`. */
 export function convertFieldsToFrames(fields: TimecodeFields, frameRate: FrameRate): number {
-  const { nominalRate, droppedLabelsPerMinute } = getFrameRateSpec(frameRate);
+  const { nominalRate, droppedLabelsPerMinute } = FRAME_RATE_SPECS[frameRate];
   const totalMinutes = fields.hours * 60 + fields.minutes;
   const labelIndex = (totalMinutes * 60 + fields.seconds) * nominalRate + fields.frames;
   if (droppedLabelsPerMinute === 0) return labelIndex;
@@ -70,7 +71,7 @@ function countDroppedLabels(frameCount: number, spec: FrameRateSpec): number {
 
 /** Returns the label of `frameCount`, wrapped at 24 h. */
 export function convertFramesToFields(frameCount: number, frameRate: FrameRate): TimecodeFields {
-  const spec = getFrameRateSpec(frameRate);
+  const spec = FRAME_RATE_SPECS[frameRate];
   const isWithinDay = frameCount >= 0 && frameCount < spec.framesPerDay;
   if (!isWithinDay && !Number.isFinite(frameCount)) {
     throw new RangeError(`frameCount is ${frameCount}; it must be finite`);

@@ -24,7 +24,7 @@ export interface FrameRateSpec {
 }
 
 // prettier-ignore
-const FRAME_RATE_SPECS: Record<FrameRate, FrameRateSpec> = {
+export const FRAME_RATE_SPECS: Record<FrameRate, FrameRateSpec> = {
   '23.976':   { numerator: 24000, denominator: 1001, nominalRate: 24, droppedLabelsPerMinute: 0, framesPerDay: 2_073_600 },
   '24':       { numerator: 24,    denominator: 1,    nominalRate: 24, droppedLabelsPerMinute: 0, framesPerDay: 2_073_600 },
   '25':       { numerator: 25,    denominator: 1,    nominalRate: 25, droppedLabelsPerMinute: 0, framesPerDay: 2_160_000 },
