@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { AppProviders } from '../../src/components/AppProviders';
@@ -20,15 +20,22 @@ import { LtcControls } from './LtcControls';
 import { PhotoControls } from './PhotoControls';
 import { WatchControls } from './WatchControls';
 
+const SIDE_PANEL_MIN_WINDOW_WIDTH = 1100;
+
 function publishDevHandle(handle: DevHandle): void {
   globalThis.circletake = handle;
 }
 
-/** A bar above the app. Its panel pushes the app down when it opens, so it never covers a control. */
-function DevPanel({ fakes }: ControlsProps): ReactNode {
+interface DevPanelProps extends ControlsProps {
+  isOpen: boolean;
+  isBesideApp: boolean;
+  onToggle: () => void;
+}
+
+/** A bar above the app. Its panel pushes the app aside when it opens, so it never covers a control. */
+function DevPanel({ fakes, isOpen, isBesideApp, onToggle }: DevPanelProps): ReactNode {
   const { colors } = useTheme();
   const launchState = useLaunchState();
-  const [isOpen, setIsOpen] = useState(false);
   const [hasOpened, setHasOpened] = useState(false);
   const [isBarVisible, setIsBarVisible] = useState(true);
 
@@ -44,13 +51,19 @@ function DevPanel({ fakes }: ControlsProps): ReactNode {
   }, [fakes, launchState]);
 
   function handleToggle(): void {
-    setIsOpen(!isOpen);
+    onToggle();
     setHasOpened(true);
   }
 
   if (!isBarVisible) return null;
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.panel,
+        isBesideApp ? styles.sidePanel : styles.topPanel,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
       <Touchable aria-label="Dev panel" aria-expanded={isOpen} onPress={handleToggle} style={styles.bar}>
         <Text variant="badge" tone="secondary">
           {isOpen ? 'Dev ▴' : 'Dev ▾'}
@@ -74,10 +87,18 @@ function DevPanel({ fakes }: ControlsProps): ReactNode {
 
 export function createDevFrame(fakes: FakeAdapters): ComponentType<PropsWithChildren> {
   return function DevFrame({ children }: PropsWithChildren): ReactNode {
+    const { width } = useWindowDimensions();
+    const [isOpen, setIsOpen] = useState(false);
+    const isBesideApp = isOpen && width >= SIDE_PANEL_MIN_WINDOW_WIDTH;
     return (
-      <View style={styles.fill}>
+      <View style={[styles.fill, isBesideApp && styles.row]}>
         <AppProviders>
-          <DevPanel fakes={fakes} />
+          <DevPanel
+            fakes={fakes}
+            isOpen={isOpen}
+            isBesideApp={isBesideApp}
+            onToggle={() => setIsOpen(!isOpen)}
+          />
         </AppProviders>
         <View style={styles.fill}>{children}</View>
       </View>
@@ -87,7 +108,10 @@ export function createDevFrame(fakes: FakeAdapters): ComponentType<PropsWithChil
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  panel: { maxHeight: '45%', paddingTop: initialWindowMetrics?.insets.top, borderBottomWidth: 1 },
+  row: { flexDirection: 'row' },
+  panel: { paddingTop: initialWindowMetrics?.insets.top },
+  topPanel: { maxHeight: '45%', borderBottomWidth: 1 },
+  sidePanel: { width: 340, borderRightWidth: 1 },
   bar: { height: 24, alignItems: 'center', justifyContent: 'center' },
   content: {
     width: '100%',
