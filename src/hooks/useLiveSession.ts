@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { isRecording } from '../domain/sessions';
 import type { LiveSession } from '../domain/sessions/types';
+import { getRecordingSession } from '../stores';
 import { useServices } from './useServices';
 
 export function useActiveSession(): LiveSession | null {
@@ -11,9 +11,7 @@ export function useActiveSession(): LiveSession | null {
 }
 
 export function useRecordingSession(): LiveSession | null {
-  return useStore(useServices().stores.session, ({ activeSession }) =>
-    activeSession !== null && isRecording(activeSession) ? activeSession : null,
-  );
+  return useStore(useServices().stores.session, getRecordingSession);
 }
 
 /** Returns the session if it is the opened or the active one. */

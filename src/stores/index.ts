@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Entitlement } from '../domain/entitlement';
+import { isRecording } from '../domain/sessions';
 import type { LiveSession } from '../domain/sessions/types';
 import type { Settings } from '../domain/settings';
 
@@ -11,14 +12,14 @@ export interface LiveSessions {
   openedSession: LiveSession | null;
 }
 
-export interface SessionState extends LiveSessions {
-  /** Increases with every commit, so that screens know when to read again. */
-  revision: number;
+export function getRecordingSession({ activeSession }: LiveSessions): LiveSession | null {
+  return activeSession !== null && isRecording(activeSession) ? activeSession : null;
 }
 
 /** Copies of committed data. Services write them after a commit, and hooks read them. */
 export interface Stores {
-  session: StoreApi<SessionState>;
+  /** Notifies after every commit, so that screens know when to read again. */
+  session: StoreApi<LiveSessions>;
   settings: StoreApi<Settings>;
   entitlement: StoreApi<Entitlement>;
 }
@@ -29,7 +30,7 @@ export function createStores(
   entitlement: Entitlement,
 ): Stores {
   return {
-    session: createStore(() => ({ ...liveSessions, revision: 0 })),
+    session: createStore(() => liveSessions),
     settings: createStore(() => settings),
     entitlement: createStore(() => entitlement),
   };

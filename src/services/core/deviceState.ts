@@ -1,4 +1,4 @@
-import { isRecording } from '../../domain/sessions';
+import { getRecordingSession } from '../../stores';
 import type { BackgroundService, ServiceContext } from './serviceContext';
 
 /** Keeps the screen awake while recording, and stores the clock anchor at launch and in the background. */
@@ -7,8 +7,7 @@ export function createDeviceStateService({ adapters, stores, commit }: ServiceCo
   let isKeptAwake = false;
 
   function updateKeepAwake(): void {
-    const { activeSession } = stores.session.getState();
-    const shouldKeepAwake = activeSession !== null && isRecording(activeSession);
+    const shouldKeepAwake = getRecordingSession(stores.session.getState()) !== null;
     if (shouldKeepAwake !== isKeptAwake) adapters.keepAwake.setKeepAwake(shouldKeepAwake);
     isKeptAwake = shouldKeepAwake;
   }

@@ -43,7 +43,7 @@ export async function createServiceContext(adapters: ServiceAdapters): Promise<S
       return { result: workResult, liveSessions: await readLiveSessions(sql) };
     });
     try {
-      stores.session.setState((state) => ({ ...liveSessions, revision: state.revision + 1 }));
+      stores.session.setState(liveSessions);
     } catch (error) {
       // Listeners call native adapters. A rejection here would make the caller repeat a committed write.
       console.error('A session store listener threw after a commit', error);

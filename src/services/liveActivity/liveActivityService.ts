@@ -1,7 +1,7 @@
 import type { LiveActivityContent } from '../../adapters/liveActivity/types';
-import { isRecording } from '../../domain/sessions';
 import type { LiveSession } from '../../domain/sessions/types';
 import { createI18n, resolveLanguage } from '../../i18n';
+import { getRecordingSession } from '../../stores';
 import type { BackgroundService, ServiceContext } from '../core/serviceContext';
 import { createActivityContent, isSameContent } from './activityContent';
 
@@ -26,11 +26,6 @@ export function createLiveActivityService(context: ServiceContext): BackgroundSe
   let sentContent: LiveActivityContent | null = null;
   /** False at launch, because an earlier launch can have left an activity. */
   let hasEnded = false;
-
-  function getRecordingSession(): LiveSession | null {
-    const { activeSession } = stores.session.getState();
-    return activeSession !== null && isRecording(activeSession) ? activeSession : null;
-  }
 
   function isStartDue(session: LiveSession): boolean {
     return (
@@ -60,7 +55,7 @@ export function createLiveActivityService(context: ServiceContext): BackgroundSe
   }
 
   function refreshActivity(): Promise<void> {
-    const session = getRecordingSession();
+    const session = getRecordingSession(stores.session.getState());
     return session === null ? endActivity() : showSession(session);
   }
 
@@ -68,7 +63,8 @@ export function createLiveActivityService(context: ServiceContext): BackgroundSe
     // A refusal is the user's choice, and the next refresh repeats a failed update or end.
     refreshQueue = refreshQueue.then(refreshActivity).catch(() => undefined);
     clearTimeout(refreshTimer);
-    if (getRecordingSession() !== null) refreshTimer = setTimeout(enqueueRefresh, REFRESH_INTERVAL_MS);
+    if (getRecordingSession(stores.session.getState()) !== null)
+      refreshTimer = setTimeout(enqueueRefresh, REFRESH_INTERVAL_MS);
   }
 
   /** Runs in a later task, after the feedback of the marker that changed the store. */

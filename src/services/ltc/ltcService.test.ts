@@ -249,13 +249,14 @@ describe('database writes in a locked hour', () => {
     // A connected watch stores its clock offset once a minute, whatever the sync source.
     app.adapters.watch.setStatus('notPaired');
     await lockCameras();
-    const initialRevision = app.services.stores.session.getState().revision;
+    let commitCount = 0;
+    app.services.stores.session.subscribe(() => (commitCount += 1));
     // One asynchronous step a second lets transactions finish, at a fraction of the cost of one per buffer.
     for (let second = 0; second < 3600; second += 1) {
       jest.advanceTimersByTime(1000);
       await advanceTime(0);
     }
-    return app.services.stores.session.getState().revision - initialRevision;
+    return commitCount;
   }
 
   it('writes nothing while the signal agrees with the stored reference', async () => {
