@@ -1,4 +1,4 @@
-import { countMarkersByType, isOpenRange } from '../../domain/markers';
+import { isOpenRange } from '../../domain/markers';
 import type { SessionSummary } from '../../domain/sessions/types';
 import type { Sql } from '../../storage/database';
 import {
@@ -6,8 +6,8 @@ import {
   countUncalibratedMarkers,
   type UncalibratedCount,
 } from '../../storage/exportRepository';
-import { listStripMarkers } from '../../storage/markerRepository';
 import { getSession } from '../../storage/sessionRepository';
+import { summarizeSession } from '../sessions/sessionSummary';
 
 /** What the user should know before spending an export. */
 export interface ExportSummary extends SessionSummary {
@@ -17,13 +17,10 @@ export interface ExportSummary extends SessionSummary {
 }
 
 export async function readExportSummary(sql: Sql, sessionId: string): Promise<ExportSummary> {
-  const session = await getSession(sql, sessionId);
-  const stripMarkers = await listStripMarkers(sql, sessionId);
+  const summary = await summarizeSession(sql, await getSession(sql, sessionId));
   return {
-    ...session,
-    stripMarkers,
-    countsByType: countMarkersByType(stripMarkers),
-    openRangeCount: stripMarkers.filter(isOpenRange).length,
+    ...summary,
+    openRangeCount: summary.stripMarkers.filter(isOpenRange).length,
     deletedMarkerCount: await countDeletedMarkers(sql, sessionId),
     uncalibratedCounts: await countUncalibratedMarkers(sql, sessionId),
   };

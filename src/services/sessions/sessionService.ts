@@ -1,10 +1,9 @@
 import { AppError } from '../../domain/errors';
-import { countMarkersByType } from '../../domain/markers';
 import { getCameraLabels, isRecording, validateName } from '../../domain/sessions';
 import type { CameraTarget, Session, SessionDraft, SessionSummary } from '../../domain/sessions/types';
 import { deleteCamera } from '../../storage/cameraRepository';
 import type { Sql } from '../../storage/database';
-import { hasMarkers, listStripMarkers } from '../../storage/markerRepository';
+import { hasMarkers } from '../../storage/markerRepository';
 import { getProject, saveProject } from '../../storage/projectRepository';
 import {
   deleteSession,
@@ -16,6 +15,7 @@ import {
 import type { ServiceContext } from '../core/serviceContext';
 import { recordMarkingContext } from '../marking/markingContext';
 import { addCameras, retakeTimeOfDay } from './sessionCameras';
+import { summarizeSession } from './sessionSummary';
 
 export interface SessionService {
   /** Newest first. */
@@ -31,11 +31,6 @@ export interface SessionService {
   /** Makes it the `openedSession` of the session store. */
   openSession(sessionId: string): Promise<void>;
   setCameraTarget(sessionId: string, cameraTarget: CameraTarget): Promise<void>;
-}
-
-async function summarizeSession(sql: Sql, session: Session): Promise<SessionSummary> {
-  const stripMarkers = await listStripMarkers(sql, session.id);
-  return { ...session, stripMarkers, countsByType: countMarkersByType(stripMarkers) };
 }
 
 export function createSessionService(context: ServiceContext): SessionService {
