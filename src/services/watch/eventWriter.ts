@@ -1,3 +1,4 @@
+import { isOpenRange } from '../../domain/markers';
 import type { DiscardReason, EventBatch, WatchEvent } from '../../domain/watch/protocol';
 import type { Sql } from '../../storage/database';
 import { findMarker } from '../../storage/markerRepository';
@@ -38,8 +39,7 @@ export function createEventWriter({ clock, markerWriter }: CoreServices): EventW
     }
     const endedRange = await markerWriter.endRange(sql, await getSession(sql, range.sessionId), range, endMs);
     // Undo reopens the range, which is right only if this event closed it.
-    const wasOpen = range.type === 'RANGE' && range.endMonotonicMs === null;
-    return wasOpen ? { change: { kind: 'rangeEnded', markers: [endedRange] } } : {};
+    return isOpenRange(range) ? { change: { kind: 'rangeEnded', markers: [endedRange] } } : {};
   }
 
   async function writeEvent(sql: Sql, event: WatchEvent, tapMs: number): Promise<Outcome> {
