@@ -4,7 +4,8 @@ import type { GestureResponderEvent, View } from 'react-native';
 import type { MarkerType } from '../domain/markers/types';
 import { useServices } from './useServices';
 
-const PAD_ROWS: MarkerType[][] = [
+/** The marker buttons, top row first. `MarkerPad` draws them from this table. */
+export const PAD_ROWS: MarkerType[][] = [
   ['OK', 'NG'],
   ['KEEP', 'RANGE'],
 ];

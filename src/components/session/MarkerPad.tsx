@@ -5,6 +5,7 @@ import { involvesAnyCamera } from '../../domain/markers';
 import type { MarkerType } from '../../domain/markers/types';
 import { getTargetCameras } from '../../domain/sessions';
 import type { LiveSession } from '../../domain/sessions/types';
+import { PAD_ROWS } from '../../hooks/useExtraTouches';
 import { MarkerButton } from './MarkerButton';
 import type { SessionMetrics } from './sessionMetrics';
 
@@ -15,11 +16,12 @@ interface MarkerPadProps {
   ref: Ref<View>;
 }
 
-/** The four marker buttons. `useExtraTouches` relies on their order and their equal sizes. */
+/** The four marker buttons. `useExtraTouches` relies on their equal sizes. */
 export function MarkerPad({ session, metrics, onTap, ref }: MarkerPadProps): ReactNode {
   const { arrangement, gap, buttonHeight, minButtonHeight } = metrics;
   const cameraIds = getTargetCameras(session, session.cameraTarget).map((camera) => camera.id);
   const openRange = session.openRanges.find((range) => involvesAnyCamera(range, cameraIds));
+  const openRangeSinceMs = openRange?.monotonicMs ?? null;
   const size =
     arrangement === 'stack'
       ? { flexBasis: 2 * buttonHeight + gap, flexShrink: 1, minHeight: 2 * minButtonHeight + gap }
@@ -27,14 +29,18 @@ export function MarkerPad({ session, metrics, onTap, ref }: MarkerPadProps): Rea
 
   return (
     <View ref={ref} style={[size, { gap }]}>
-      <View style={[styles.row, { gap }]}>
-        <MarkerButton type="OK" openRangeSinceMs={null} onTap={onTap} />
-        <MarkerButton type="NG" openRangeSinceMs={null} onTap={onTap} />
-      </View>
-      <View style={[styles.row, { gap }]}>
-        <MarkerButton type="KEEP" openRangeSinceMs={null} onTap={onTap} />
-        <MarkerButton type="RANGE" openRangeSinceMs={openRange?.monotonicMs ?? null} onTap={onTap} />
-      </View>
+      {PAD_ROWS.map((types) => (
+        <View key={types.join()} style={[styles.row, { gap }]}>
+          {types.map((type) => (
+            <MarkerButton
+              key={type}
+              type={type}
+              openRangeSinceMs={type === 'RANGE' ? openRangeSinceMs : null}
+              onTap={onTap}
+            />
+          ))}
+        </View>
+      ))}
     </View>
   );
 }
